@@ -1,0 +1,28 @@
+// Packages that publish ES modules or untranspiled sources only.
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@gorhom",
+  "@shopify",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    setupFilesAfterEnv: ["<rootDir>/test/support/jest-setup.ts"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  testTimeout: 120_000,
+};
