@@ -1,0 +1,110 @@
+import { gt } from "drizzle-orm";
+import { atom } from "jotai/vanilla";
+
+import type { AppContext, AppStore } from "@/lib/app-context";
+import { upsertRows } from "@/lib/database/bulk";
+import type { Transaction } from "@/lib/database/database";
+import { tracksTable } from "@/lib/database/schema";
+import type { Track } from "@/lib/library/track";
+
+const LOAD_PAGE_SIZE = 500;
+
+export type LibraryStatus =
+  | { state: "loading" }
+  | { state: "ready" }
+  | { state: "failed"; error: unknown };
+
+/** The whole library is in memory. A changed track is a new object. */
+export const tracksByIdAtom = atom<ReadonlyMap<string, Track>>(new Map());
+
+export const tracksAtom = atom<readonly Track[]>((get) =>
+  Array.from(get(tracksByIdAtom).values()),
+);
+
+/** Tracks load after launch, so that Home does not wait for them. */
+export const libraryStatusAtom = atom<LibraryStatus>({ state: "loading" });
+
+const libraryLoadAtom = atom<Promise<void> | null>(null);
+
+/** Resolves once the tracks are in memory. Retries a load that failed. */
+export function ensureLibraryLoaded(context: AppContext): Promise<void> {
+  const load = context.store.get(libraryLoadAtom) ?? loadTracks(context);
+  context.store.set(libraryLoadAtom, load);
+  return load;
+}
+
+async function loadTracks(context: AppContext): Promise<void> {
+  const { store } = context;
+  store.set(libraryStatusAtom, { state: "loading" });
+  try {
+    store.set(tracksByIdAtom, await readAllTracks(context));
+    store.set(libraryStatusAtom, { state: "ready" });
+  } catch (error) {
+    store.set(libraryLoadAtom, null);
+    store.set(libraryStatusAtom, { state: "failed", error });
+    throw error;
+  }
+}
+
+async function readAllTracks({
+  database,
+  services,
+}: AppContext): Promise<Map<string, Track>> {
+  const tracksById = new Map<string, Track>();
+  let lastId = "";
+  while (true) {
+    const page = await database.runQuery((orm) =>
+      orm
+        .select()
+        .from(tracksTable)
+        .where(gt(tracksTable.id, lastId))
+        .orderBy(tracksTable.id)
+        .limit(LOAD_PAGE_SIZE),
+    );
+    for (const track of page) {
+      tracksById.set(track.id, track);
+      lastId = track.id;
+    }
+    if (page.length < LOAD_PAGE_SIZE) {
+      return tracksById;
+    }
+    await services.clock.yieldToEventLoop();
+  }
+}
+
+/** Inserts or replaces `tracks`. Requires `ensureLibraryLoaded` to be done. */
+export async function writeTracks(
+  store: AppStore,
+  { orm, onCommit }: Transaction,
+  tracks: readonly Track[],
+): Promise<void> {
+  await upsertRows(orm, tracksTable, tracks);
+  onCommit(() => {
+    const tracksById = new Map(store.get(tracksByIdAtom));
+    for (const track of tracks) {
+      tracksById.set(track.id, track);
+    }
+    store.set(tracksByIdAtom, tracksById);
+  });
+}
+
+/**
+ * Applies `update` to the latest version of each track in one transaction, so
+ * that concurrent updates do not overwrite each other. Skips deleted tracks.
+ */
+export async function updateTracks(
+  context: AppContext,
+  trackIds: readonly string[],
+  update: (track: Track) => Track,
+): Promise<void> {
+  const { database, store } = context;
+  await ensureLibraryLoaded(context);
+  await database.runTransaction((transaction) => {
+    const tracksById = store.get(tracksByIdAtom);
+    const updatedTracks = trackIds.flatMap((trackId) => {
+      const track = tracksById.get(trackId);
+      return track ? [update(track)] : [];
+    });
+    return writeTracks(store, transaction, updatedTracks);
+  });
+}

@@ -1,0 +1,54 @@
+import { atom } from "jotai/vanilla";
+
+import type { AppContext, AppStore } from "@/lib/app-context";
+import type { Transaction } from "@/lib/database/database";
+import { breakTracksTable, templatesTable } from "@/lib/database/schema";
+import { replaceTrackIds, selectTrackIds } from "@/lib/database/track-lists";
+import { roundTemplateSchema, type RoundTemplate } from "@/lib/rounds/template";
+
+export const templatesAtom = atom<readonly RoundTemplate[]>([]);
+
+export async function loadTemplates({
+  database,
+  store,
+}: AppContext): Promise<void> {
+  const rows = await database.runQuery((orm) =>
+    orm
+      .select({
+        id: templatesTable.id,
+        options: templatesTable.options,
+        breakTrackIds: selectTrackIds(breakTracksTable, templatesTable),
+      })
+      .from(templatesTable),
+  );
+  store.set(
+    templatesAtom,
+    rows.map(({ id, options, breakTrackIds }) =>
+      roundTemplateSchema.parse({ ...options, id, breakTrackIds }),
+    ),
+  );
+}
+
+/**
+ * Inserts or replaces `template`. Validates it first, since a stored template
+ * that is invalid would fail every later launch.
+ */
+export async function writeTemplate(
+  store: AppStore,
+  { orm, onCommit }: Transaction,
+  template: RoundTemplate,
+): Promise<void> {
+  const validTemplate = roundTemplateSchema.parse(template);
+  const { id, breakTrackIds, ...options } = validTemplate;
+  await orm
+    .insert(templatesTable)
+    .values({ id, options })
+    .onConflictDoUpdate({ target: templatesTable.id, set: { options } });
+  await replaceTrackIds(orm, breakTracksTable, id, breakTrackIds);
+  onCommit(() =>
+    store.set(templatesAtom, (templates) => [
+      ...templates.filter((other) => other.id !== id),
+      validTemplate,
+    ]),
+  );
+}

@@ -1,0 +1,18 @@
+import type { Clock } from "@/lib/services";
+
+const TIME_SLICE_MS = 16;
+
+/**
+ * Returns a function for long loops to await after each step. It yields to the
+ * event loop only when the current time slice is used up, since a yield can
+ * cost a whole frame.
+ */
+export function createTimeSlicer(clock: Clock): () => Promise<void> {
+  let sliceStartMs = clock.getMonotonicMs();
+  return async function yieldIfSliceExpired() {
+    if (clock.getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
+      await clock.yieldToEventLoop();
+      sliceStartMs = clock.getMonotonicMs();
+    }
+  };
+}
