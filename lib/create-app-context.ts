@@ -4,6 +4,7 @@ import type { AppContext } from "@/lib/app-context";
 import { loadDances } from "@/lib/dances/dance-store";
 import { openDatabase } from "@/lib/database/database";
 import { loadPlaylists } from "@/lib/library/playlist-store";
+import { loadLock } from "@/lib/lock/lock-store";
 import { loadTemplates } from "@/lib/rounds/template-store";
 import type { AppServices } from "@/lib/services";
 import { loadSettings } from "@/lib/settings/settings-store";
@@ -22,6 +23,7 @@ export async function createAppContext(
     await loadSettings(context);
     await loadTemplates(context);
     await loadPlaylists(context);
+    await loadLock(context);
   } catch (error) {
     await database.close();
     throw error;

@@ -22,3 +22,7 @@ export async function writeProperty(
     .values({ key, value })
     .onConflictDoUpdate({ target: propertiesTable.key, set: { value } });
 }
+
+export async function deleteProperty(orm: Orm, key: string): Promise<void> {
+  await orm.delete(propertiesTable).where(eq(propertiesTable.key, key));
+}
