@@ -109,8 +109,14 @@ export type AudioDecoder = {
 };
 
 export type LoudnessMeter = {
-  /** Returns the mean loudness in dB (LUFS), or `null` for silence. */
-  measureLoudnessDb(audio: DecodedAudio): Promise<number | null>;
+  /**
+   * Returns the mean loudness in dB (LUFS), or `null` for silence. A caller that
+   * needs to suspend the work passes `yieldControl`, awaited after each chunk.
+   */
+  measureLoudnessDb(
+    audio: DecodedAudio,
+    yieldControl?: () => Promise<void>,
+  ): Promise<number | null>;
 };
 
 export type SecureStore = {
