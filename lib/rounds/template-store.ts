@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm";
 import { atom } from "jotai/vanilla";
 
 import type { AppContext, AppStore } from "@/lib/app-context";
@@ -7,6 +8,13 @@ import { replaceTrackIds, selectTrackIds } from "@/lib/database/track-lists";
 import { roundTemplateSchema, type RoundTemplate } from "@/lib/rounds/template";
 
 export const templatesAtom = atom<readonly RoundTemplate[]>([]);
+
+export function findTemplate(
+  store: AppStore,
+  templateId: string,
+): RoundTemplate | undefined {
+  return store.get(templatesAtom).find(({ id }) => id === templateId);
+}
 
 export async function loadTemplates({
   database,
@@ -50,5 +58,18 @@ export async function writeTemplate(
       ...templates.filter((other) => other.id !== id),
       validTemplate,
     ]),
+  );
+}
+
+export async function removeTemplate(
+  store: AppStore,
+  { orm, onCommit }: Transaction,
+  templateId: string,
+): Promise<void> {
+  await orm.delete(templatesTable).where(eq(templatesTable.id, templateId));
+  onCommit(() =>
+    store.set(templatesAtom, (templates) =>
+      templates.filter(({ id }) => id !== templateId),
+    ),
   );
 }
