@@ -1,0 +1,3 @@
+import type { RandomSource } from "@/lib/services";
+
+export const systemRandom: RandomSource = { getFraction: () => Math.random() };
