@@ -1,0 +1,6 @@
+import { TextInput } from "react-native";
+
+// BottomSheetTextInput calls this on blur; react-native-web does not define it.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => null,
+});

@@ -1,0 +1,47 @@
+import { browserAudioDecoder } from "@/dev/services/audio-decoder";
+import type { BlobStore } from "@/dev/services/blob-store";
+import { createBrowserFilePicker } from "@/dev/services/file-picker";
+import { createBrowserFileStore } from "@/dev/services/file-store";
+import { browserSecureStore } from "@/dev/services/secure-store";
+import {
+  browserMailComposer,
+  createBrowserShareSheet,
+} from "@/dev/services/sharing";
+import { deviceCrypto } from "@/lib/device/crypto";
+import { deviceSpeech } from "@/lib/device/speech";
+import { openDeviceSqlDriver } from "@/lib/device/sql-driver";
+import type { AppServices } from "@/lib/services";
+import { systemClock } from "@/lib/system-clock";
+import { systemRandom } from "@/lib/system-random";
+
+async function rejectAsUnavailable(): Promise<never> {
+  throw new Error("This service is not available in the preview.");
+}
+
+/** Uses the phone's adapter wherever its Expo module runs in a browser. */
+export function createPreviewServices(blobStore: BlobStore): AppServices {
+  const fileStore = createBrowserFileStore(blobStore);
+  return {
+    openSqlDriver: openDeviceSqlDriver,
+    playableFormats: ["mp3", "m4a", "aac", "wav", "flac", "ogg", "opus"],
+    audioSystem: { activateSession: rejectAsUnavailable },
+    audioDecoder: browserAudioDecoder,
+    loudnessMeter: { measureLoudnessDb: rejectAsUnavailable },
+    tagReader: { readTags: rejectAsUnavailable },
+    filePicker: createBrowserFilePicker(blobStore),
+    fileStore,
+    secureStore: browserSecureStore,
+    mailComposer: browserMailComposer,
+    shareSheet: createBrowserShareSheet(blobStore),
+    speech: deviceSpeech,
+    clock: systemClock,
+    random: systemRandom,
+    crypto: deviceCrypto,
+    haptics: { playEffect: () => undefined },
+    // Like an iPhone with Face ID, so that Playback shows its rotate control.
+    display: {
+      setKeepAwake: () => undefined,
+      canRotateUpsideDown: async () => false,
+    },
+  };
+}
