@@ -1,18 +1,11 @@
+import { convertAudioBuffer } from "@/lib/device/decoded-audio";
 import type { AudioDecoder } from "@/lib/services";
 
 export const browserAudioDecoder: AudioDecoder = {
   async decodeAudio(uri, sampleRate) {
-    const response = await fetch(uri);
+    const bytes = await (await fetch(uri)).arrayBuffer();
     // The context resamples what it decodes to its own rate.
     const audioContext = new OfflineAudioContext({ length: 1, sampleRate });
-    const buffer = await audioContext.decodeAudioData(
-      await response.arrayBuffer(),
-    );
-    return {
-      sampleRate: buffer.sampleRate,
-      channels: Array.from({ length: buffer.numberOfChannels }, (_, index) =>
-        buffer.getChannelData(index),
-      ),
-    };
+    return convertAudioBuffer(await audioContext.decodeAudioData(bytes));
   },
 };

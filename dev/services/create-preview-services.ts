@@ -7,6 +7,7 @@ import {
   browserMailComposer,
   createBrowserShareSheet,
 } from "@/dev/services/sharing";
+import { createLoudnessMeter } from "@/lib/analysis/loudness-meter";
 import { deviceCrypto } from "@/lib/device/crypto";
 import { deviceSpeech } from "@/lib/device/speech";
 import { openDeviceSqlDriver } from "@/lib/device/sql-driver";
@@ -26,7 +27,7 @@ export function createPreviewServices(blobStore: BlobStore): AppServices {
     playableFormats: ["mp3", "m4a", "aac", "wav", "flac", "ogg", "opus"],
     audioSystem: { activateSession: rejectAsUnavailable },
     audioDecoder: browserAudioDecoder,
-    loudnessMeter: { measureLoudnessDb: rejectAsUnavailable },
+    loudnessMeter: createLoudnessMeter(systemClock),
     tagReader: { readTags: rejectAsUnavailable },
     filePicker: createBrowserFilePicker(blobStore),
     fileStore,

@@ -1,0 +1,39 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import {
+  lockPlatformAsync,
+  OrientationLock,
+  supportsOrientationLockAsync,
+} from "expo-screen-orientation";
+import { Platform } from "react-native";
+
+import type { Display } from "@/lib/services";
+
+const KEEP_AWAKE_TAG = "playback";
+
+/** ActivityInfo.SCREEN_ORIENTATION_FULL_USER: all four, unless auto-rotate is off. */
+const ANDROID_FULL_USER_ORIENTATION = 13;
+
+/**
+ * iOS takes its orientations from Info.plist and needs no call;
+ * `lockAsync(OrientationLock.ALL)` would reject on devices with Face ID.
+ */
+export async function allowAllOrientations(): Promise<void> {
+  if (Platform.OS === "android") {
+    await lockPlatformAsync({
+      screenOrientationConstantAndroid: ANDROID_FULL_USER_ORIENTATION,
+    });
+  }
+}
+
+export const deviceDisplay: Display = {
+  setKeepAwake(isEnabled) {
+    void (isEnabled
+      ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
+      : deactivateKeepAwake(KEEP_AWAKE_TAG));
+  },
+  // The library answers false for every device without a Home button, but an
+  // iPad rotates all the same.
+  canRotateUpsideDown: async () =>
+    (Platform.OS === "ios" && Platform.isPad) ||
+    supportsOrientationLockAsync(OrientationLock.PORTRAIT_DOWN),
+};
