@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { DEFAULT_DANCES } from "@/lib/dances/catalog";
 import { parseTypedTempo } from "@/lib/library/typed-tempo";
