@@ -60,8 +60,17 @@ export async function requireUnlock(
   }
 }
 
-export function settleUnlockRequest(store: AppStore, isGranted: boolean): void {
-  store.get(unlockRequestAtom)?.settle(isGranted);
+export function grantUnlockRequest(store: AppStore): void {
+  const request = store.get(unlockRequestAtom);
+  if (request !== null) {
+    store.set(unlockedScopesAtom, (scopes) => [...scopes, request.scope]);
+    store.set(unlockRequestAtom, null);
+    request.settle(true);
+  }
+}
+
+export function cancelUnlockRequest(store: AppStore): void {
+  store.get(unlockRequestAtom)?.settle(false);
   store.set(unlockRequestAtom, null);
 }
 

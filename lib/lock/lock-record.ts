@@ -1,11 +1,13 @@
 import { z } from "zod";
 
-import type { AppContext } from "@/lib/app-context";
+import type { Orm } from "@/lib/database/database";
 import {
   deleteProperty,
   readProperty,
   writeProperty,
 } from "@/lib/database/properties";
+import { saltedHashSchema } from "@/lib/lock/secrets";
+import type { SecureStore } from "@/lib/services";
 
 export const LOCK_AREAS = [
   "roundEditing",
@@ -15,72 +17,65 @@ export const LOCK_AREAS = [
 
 export type LockArea = (typeof LOCK_AREAS)[number];
 
-const saltedHashSchema = z.object({ salt: z.string(), hash: z.string() });
-
 const lockRecordSchema = z.object({
   installationId: z.string(),
   codeHash: saltedHashSchema,
-  recoveryCodeHash: saltedHashSchema,
   protectedAreas: z.array(z.enum(LOCK_AREAS)),
-  failedAttemptCount: z.number(),
-  /** Wall time. `null` when entry is not blocked. */
-  blockedUntilEpochMs: z.number().nullable(),
 });
 
-export type SaltedHash = z.infer<typeof saltedHashSchema>;
-
+/** The part of a lock that is in the secure store. */
 export type LockRecord = z.infer<typeof lockRecordSchema>;
 
-const LOCK_RECORD_KEY = "lock";
+const lockMarkerSchema = z.object({
+  installationId: z.string(),
+  recoveryCodeHash: saltedHashSchema,
+});
 
 /**
- * The iOS keychain outlives an uninstall and the database does not, so a record
- * is valid only while the database holds its `installationId`. Writing and
- * deleting this property are the commit points for setting and removing a lock.
+ * The part of a lock that is in the database. The iOS keychain outlives an
+ * uninstall, so a record is valid only with a marker of the same
+ * `installationId`. The recovery code's hash is here so that recovery works
+ * when the secure store is unreadable.
  */
-const INSTALLATION_ID_KEY = "lockInstallationId";
+export type LockMarker = z.infer<typeof lockMarkerSchema>;
 
-/** Returns `null` without a lock. Rejects when the secure store is unreadable. */
-export async function readLockRecord({
-  database,
-  services,
-}: AppContext): Promise<LockRecord | null> {
-  const installationId = await database.runQuery((orm) =>
-    readProperty(orm, INSTALLATION_ID_KEY),
-  );
-  if (installationId === undefined) {
+const LOCK_KEY = "lock";
+
+export async function readLockMarker(orm: Orm): Promise<LockMarker | null> {
+  const value = await readProperty(orm, LOCK_KEY);
+  return value === undefined ? null : lockMarkerSchema.parse(value);
+}
+
+export function writeLockMarker(orm: Orm, marker: LockMarker): Promise<void> {
+  return writeProperty(orm, LOCK_KEY, marker);
+}
+
+export function deleteLockMarker(orm: Orm): Promise<void> {
+  return deleteProperty(orm, LOCK_KEY);
+}
+
+/** Returns `null` without a lock. Rejects when a lock cannot be read. */
+export async function readLockRecord(
+  orm: Orm,
+  secureStore: SecureStore,
+): Promise<LockRecord | null> {
+  const marker = await readLockMarker(orm);
+  if (marker === null) {
     return null;
   }
-  const json = await services.secureStore.readValue(LOCK_RECORD_KEY);
+  const json = await secureStore.readValue(LOCK_KEY);
   const record =
     json === null ? null : lockRecordSchema.parse(JSON.parse(json));
-  return record?.installationId === installationId ? record : null;
+  return record?.installationId === marker.installationId ? record : null;
 }
 
 export function writeLockRecord(
-  { services }: AppContext,
+  secureStore: SecureStore,
   record: LockRecord,
 ): Promise<void> {
-  return services.secureStore.writeValue(
-    LOCK_RECORD_KEY,
-    JSON.stringify(record),
-  );
+  return secureStore.writeValue(LOCK_KEY, JSON.stringify(record));
 }
 
-export async function createLockRecord(
-  context: AppContext,
-  record: LockRecord,
-): Promise<void> {
-  await writeLockRecord(context, record);
-  await context.database.runQuery((orm) =>
-    writeProperty(orm, INSTALLATION_ID_KEY, record.installationId),
-  );
-}
-
-export async function deleteLockRecord({
-  database,
-  services,
-}: AppContext): Promise<void> {
-  await database.runQuery((orm) => deleteProperty(orm, INSTALLATION_ID_KEY));
-  await services.secureStore.deleteValue(LOCK_RECORD_KEY);
+export function deleteLockRecord(secureStore: SecureStore): Promise<void> {
+  return secureStore.deleteValue(LOCK_KEY);
 }
