@@ -1,0 +1,115 @@
+import { differenceInCalendarDays, format, isSameYear } from "date-fns";
+
+import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
+import {
+  formatApproximateDuration,
+  formatCount,
+  formatDuration,
+} from "@/lib/format";
+import {
+  buildRoundSchedule,
+  computeScheduleDurationSec,
+} from "@/lib/rounds/schedule";
+import type { DanceLength, RoundTemplate } from "@/lib/rounds/template";
+
+const MAX_NAMED_DANCE_COUNT = 3;
+
+/** Joins the parts that are text with a middle dot. */
+export function joinSummaryParts(
+  parts: readonly (string | false | null)[],
+): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** Formats as "5 dances · 1:40 each · 20 s breaks · 3 rounds · 30 min". */
+export function summarizeTemplate(template: RoundTemplate): string {
+  const { danceIds, heatCount, roundCount, competitionMode } = template;
+  return joinSummaryParts([
+    formatCount(danceIds.length, "dance"),
+    describeDanceLengths(template),
+    describeBreaks(template),
+    heatCount > 1 && formatCount(heatCount, "heat"),
+    roundCount > 1 && formatCount(roundCount, "round"),
+    !competitionMode && formatTotalTime(template),
+  ]);
+}
+
+/** In competition mode the user times the breaks, so only the music counts. */
+export function describeTotalTime(template: RoundTemplate): string {
+  const scope = template.competitionMode ? "of dancing" : "in all";
+  return `${formatTotalTime(template)} ${scope}`;
+}
+
+export function formatTotalTime(template: RoundTemplate): string {
+  return formatApproximateDuration(
+    computeScheduleDurationSec(buildRoundSchedule(template)),
+  );
+}
+
+export function formatDanceLength(length: NonNullable<DanceLength>): string {
+  switch (length) {
+    case "secondHighlight":
+      return "to the 2nd highlight";
+    case "wholeSong":
+      return "whole song";
+    default:
+      return formatDuration(length);
+  }
+}
+
+/** Formats as "Today", "Yesterday", "4 Jan" or "4 Jan 2026". */
+export function formatLastUsed(
+  lastUsedAt: string | null,
+  nowMs: number,
+): string {
+  if (lastUsedAt === null) {
+    return "Not used yet";
+  }
+  switch (differenceInCalendarDays(nowMs, lastUsedAt)) {
+    case 0:
+      return "Today";
+    case 1:
+      return "Yesterday";
+    default:
+      return format(
+        lastUsedAt,
+        isSameYear(nowMs, lastUsedAt) ? "d MMM" : "d MMM yyyy",
+      );
+  }
+}
+
+/** Formats as "No music for Waltz and Tango". `danceIds` must not be empty. */
+export function formatNoMusicWarning(danceIds: readonly DanceId[]): string {
+  if (danceIds.length > MAX_NAMED_DANCE_COUNT) {
+    return `No music for ${danceIds.length} dances`;
+  }
+  const names = danceIds.map(formatDanceName);
+  const leadingNames = names.slice(0, -1).join(", ");
+  return `No music for ${leadingNames && `${leadingNames} and `}${names.at(-1)}`;
+}
+
+function describeDanceLengths({
+  danceLengths,
+  danceLengthSec,
+}: RoundTemplate): string {
+  const lengths = new Set(
+    danceLengths.map((length) => length ?? danceLengthSec),
+  );
+  const [length] = lengths;
+  if (length === undefined || lengths.size > 1) {
+    return "mixed lengths";
+  }
+  const isRepeated = danceLengths.length > 1 && typeof length === "number";
+  return `${formatDanceLength(length)}${isRepeated ? " each" : ""}`;
+}
+
+function describeBreaks(template: RoundTemplate): string | null {
+  const { competitionMode, breakLengthSec, danceIds, heatCount } = template;
+  if (competitionMode) {
+    return "competition mode";
+  }
+  if (danceIds.length * heatCount === 1) {
+    return null;
+  }
+  return breakLengthSec === 0 ? "no breaks" : `${breakLengthSec} s breaks`;
+}
