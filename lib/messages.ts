@@ -5,7 +5,7 @@ import { ActionCancelledError, describeError } from "@/lib/errors";
 
 export type Message = { text: string; tone: "info" | "error" };
 
-/** The message in the snackbar, or `null` when it is hidden. */
+/** The message in the message bar, or `null` when it is hidden. */
 export const messageAtom = atom<Message | null>(null);
 
 export function showMessage(store: AppStore, text: string): void {

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import Chip from "@/components/ui/Chip";
+import { SPACING } from "@/lib/theme";
+
+type ChipGroupProps<Value extends string> = {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange(value: Value): void;
+};
+
+/** A single choice among a few options that share the width. */
+export default function ChipGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.chip}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
+  chip: { flexGrow: 1 },
+});

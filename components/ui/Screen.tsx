@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useColors } from "@/components/hooks/use-colors";
+import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
+import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+
+type ScreenProps = {
+  /** The tab bar or the rail already covers one of the safe-area insets. */
+  isTab?: boolean;
+  /** A bar that stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** The root of every screen: keeps it clear of safe areas and the keyboard. */
+export default function Screen({
+  isTab = false,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  const bottomInset = isTab && !isWideLayout ? 0 : insets.bottom;
+  const sideInsets = {
+    paddingLeft: isTab && isWideLayout ? 0 : insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    // Android draws edge to edge, so it does not resize for the keyboard either.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View
+        style={[
+          styles.fill,
+          sideInsets,
+          { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset },
+        ]}
+      >
+        {children}
+      </View>
+      {Boolean(footer) && (
+        <View
+          style={[
+            styles.footer,
+            sideInsets,
+            {
+              paddingBottom: bottomInset,
+              backgroundColor: colors.surface,
+              borderColor: colors.border,
+            },
+          ]}
+        >
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { borderTopWidth: 1 },
+  footerContent: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "center",
+    gap: SPACING.md,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    padding: SPACING.md,
+  },
+});
