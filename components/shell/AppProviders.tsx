@@ -1,0 +1,32 @@
+import { Provider as JotaiProvider } from "jotai";
+import { useEffect, type ReactNode } from "react";
+import { Portal } from "react-native-paper";
+
+import { AppReactContext } from "@/components/hooks/use-app-context";
+import MessageBar from "@/components/shell/MessageBar";
+import type { AppContext } from "@/lib/app-context";
+import { ensureLibraryLoaded } from "@/lib/library/track-store";
+import { showError } from "@/lib/messages";
+
+type AppProvidersProps = { context: AppContext; children: ReactNode };
+
+/** Provides `context`, starts background work and hosts app-wide sheets. */
+export default function AppProviders({
+  context,
+  children,
+}: AppProvidersProps): ReactNode {
+  useEffect(() => {
+    ensureLibraryLoaded(context).catch((error: unknown) =>
+      showError(context.store, error),
+    );
+  }, [context]);
+
+  return (
+    <AppReactContext value={context}>
+      <JotaiProvider store={context.store}>
+        <Portal.Host>{children}</Portal.Host>
+        <MessageBar />
+      </JotaiProvider>
+    </AppReactContext>
+  );
+}
