@@ -11,6 +11,7 @@ import { createLoudnessMeter } from "@/lib/analysis/loudness-meter";
 import { deviceCrypto } from "@/lib/device/crypto";
 import { deviceSpeech } from "@/lib/device/speech";
 import { openDeviceSqlDriver } from "@/lib/device/sql-driver";
+import { createTagReader } from "@/lib/library/import/tag-reader";
 import type { AppServices } from "@/lib/services";
 import { systemClock } from "@/lib/system-clock";
 import { systemRandom } from "@/lib/system-random";
@@ -28,7 +29,7 @@ export function createPreviewServices(blobStore: BlobStore): AppServices {
     audioSystem: { activateSession: rejectAsUnavailable },
     audioDecoder: browserAudioDecoder,
     loudnessMeter: createLoudnessMeter(systemClock),
-    tagReader: { readTags: rejectAsUnavailable },
+    tagReader: createTagReader(fileStore),
     filePicker: createBrowserFilePicker(blobStore),
     fileStore,
     secureStore: browserSecureStore,
