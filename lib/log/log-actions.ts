@@ -1,0 +1,28 @@
+import { eq, type SQL } from "drizzle-orm";
+
+import type { AppContext } from "@/lib/app-context";
+import { logEntriesTable } from "@/lib/database/schema";
+import { requireUnlock } from "@/lib/lock/lock-guard";
+import { logRevisionAtom } from "@/lib/log/log-store";
+
+export function deleteLogEntry(
+  context: AppContext,
+  entryId: string,
+): Promise<void> {
+  return deleteMatchingEntries(context, eq(logEntriesTable.id, entryId));
+}
+
+export function deleteAllLogEntries(context: AppContext): Promise<void> {
+  return deleteMatchingEntries(context, undefined);
+}
+
+async function deleteMatchingEntries(
+  context: AppContext,
+  condition: SQL | undefined,
+): Promise<void> {
+  await requireUnlock(context, "settings");
+  await context.database.runQuery((orm) =>
+    orm.delete(logEntriesTable).where(condition),
+  );
+  context.store.set(logRevisionAtom, (revision) => revision + 1);
+}

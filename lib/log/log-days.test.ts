@@ -1,0 +1,68 @@
+import { readLogPage, summarizeLogEntry } from "@/lib/log/log-days";
+import { buildLogEntry, buildLogItem } from "@/test/support/log-builders";
+import { createTestContext } from "@/test/support/test-context";
+
+function buildEntryAt(id, localTime) {
+  return buildLogEntry({ id, startedAt: new Date(localTime).toISOString() });
+}
+
+function getIdsByDay({ days }) {
+  return days.map((day) => day.summaries.map(({ id }) => id));
+}
+
+const ENTRIES = [
+  buildEntryAt("monday-morning", "2027-01-04T00:00"),
+  buildEntryAt("monday-night", "2027-01-04T23:59"),
+  buildEntryAt("tuesday", "2027-01-05T00:00"),
+  buildEntryAt("sunday", "2027-01-03T23:59"),
+];
+
+it("groups entries by local day, newest first", async () => {
+  const context = await createTestContext({ logEntries: ENTRIES });
+
+  expect(getIdsByDay(await readLogPage(context, 50))).toEqual([
+    ["tuesday"],
+    ["monday-night", "monday-morning"],
+    ["sunday"],
+  ]);
+});
+
+it("ends a page with a whole day", async () => {
+  const context = await createTestContext({ logEntries: ENTRIES });
+
+  const { days } = await readLogPage(context, 2);
+
+  expect(days.map(({ dancedSec }) => dancedSec)).toEqual([100, 200]);
+});
+
+it("continues with the day before on the next page", async () => {
+  const context = await createTestContext({ logEntries: ENTRIES });
+  const { nextBefore } = await readLogPage(context, 2);
+
+  const page = await readLogPage(context, 2, nextBefore);
+
+  expect(getIdsByDay(page)).toEqual([["sunday"]]);
+  expect(page.nextBefore).toBeNull();
+});
+
+it("reads each of 250 entries with the same start time once", async () => {
+  const logEntries = Array.from({ length: 250 }, () => buildLogEntry());
+  const context = await createTestContext({ logEntries });
+
+  const [ids] = getIdsByDay(await readLogPage(context, 1));
+
+  expect(ids.sort()).toEqual(logEntries.map(({ id }) => id).sort());
+});
+
+it("lists each dance of a final once, whatever its rounds and heats", () => {
+  const items = [0, 1].flatMap((roundIndex) => [
+    buildLogItem({ roundIndex }),
+    buildLogItem({ roundIndex, heatIndex: 1 }),
+    buildLogItem({ roundIndex, danceIndex: 1, danceId: "standard-tango" }),
+  ]);
+
+  expect(summarizeLogEntry(buildLogEntry({ items })).danceIds).toEqual([
+    "standard-waltz",
+    "standard-tango",
+  ]);
+});
