@@ -16,3 +16,18 @@ export function createTimeSlicer(clock: Clock): () => Promise<void> {
     }
   };
 }
+
+/** Like `items.map(mapItem)`, but yields to the event loop as it goes. */
+export async function mapInTimeSlices<Item, Result>(
+  clock: Clock,
+  items: readonly Item[],
+  mapItem: (item: Item) => Result,
+): Promise<Result[]> {
+  const yieldIfSliceExpired = createTimeSlicer(clock);
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(mapItem(item));
+    await yieldIfSliceExpired();
+  }
+  return results;
+}

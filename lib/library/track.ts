@@ -88,3 +88,11 @@ export function needsTempoReview(track: Track, dances: DancesById): boolean {
   const deviation = computeTempoDeviation(track.bpm, dances[track.danceId]);
   return Math.abs(deviation) > MAX_UNREVIEWED_TEMPO_DEVIATION;
 }
+
+/** Equal keys mean the same audio file, whatever its name or device. */
+export function createContentKey({
+  md5,
+  sizeBytes,
+}: Pick<Track, "md5" | "sizeBytes">): string {
+  return `${md5}:${sizeBytes}`;
+}
