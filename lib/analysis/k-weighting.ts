@@ -9,6 +9,13 @@ const SHELF_Q = 0.707175;
 const HIGH_PASS_FREQUENCY_HZ = 38.1355;
 const HIGH_PASS_Q = 0.500327;
 
+/**
+ * Decoding at 11,025 Hz removes everything above 5.5 kHz, which makes music with
+ * loud cymbals read up to 1.1 LU low. That energy is estimated as this multiple
+ * of the energy just below the Nyquist frequency.
+ */
+const LOST_TREBLE_RATIO = 0.75;
+
 type Poles = { a0: number; a1: number; a2: number };
 type Biquad = { b0: number; b1: number; b2: number; a1: number; a2: number };
 
@@ -38,7 +45,7 @@ function designShelf(sampleRate: number): Biquad {
 
 /**
  * Returns a function that filters consecutive chunks of one channel and returns
- * the sum of the squared output of each chunk.
+ * the energy (sum of squares) of the output for each chunk.
  */
 export function createKWeightingFilter(
   sampleRate: number,
@@ -48,15 +55,23 @@ export function createKWeightingFilter(
     warpFrequency(HIGH_PASS_FREQUENCY_HZ, sampleRate),
     HIGH_PASS_Q,
   );
-  let delays = { shelf1: 0, shelf2: 0, highPass1: 0, highPass2: 0 };
+  let delays = {
+    shelf1: 0,
+    shelf2: 0,
+    highPass1: 0,
+    highPass2: 0,
+    output1: 0,
+    output2: 0,
+  };
 
   return function measureEnergy(chunk) {
     // Without a JIT, locals are much faster than properties or closure slots.
     const { b0, b1, b2, a1, a2 } = shelf;
     const { a1: highPassA1, a2: highPassA2 } = highPass;
     const sampleCount = chunk.length;
-    let { shelf1, shelf2, highPass1, highPass2 } = delays;
+    let { shelf1, shelf2, highPass1, highPass2, output1, output2 } = delays;
     let energy = 0;
+    let trebleEnergy = 0;
     for (let index = 0; index < sampleCount; index++) {
       // Both stages are in transposed direct form II.
       const input = chunk[index]!;
@@ -68,8 +83,13 @@ export function createKWeightingFilter(
       highPass1 = highPass2 - 2 * shelved - highPassA1 * output;
       highPass2 = shelved - highPassA2 * output;
       energy += output * output;
+      // The second difference passes the top of the spectrum with a gain of 1.
+      const treble = (output - 2 * output1 + output2) / 4;
+      output2 = output1;
+      output1 = output;
+      trebleEnergy += treble * treble;
     }
-    delays = { shelf1, shelf2, highPass1, highPass2 };
-    return energy;
+    delays = { shelf1, shelf2, highPass1, highPass2, output1, output2 };
+    return energy + LOST_TREBLE_RATIO * trebleEnergy;
   };
 }
