@@ -8,6 +8,16 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
 ];
 
+// music-metadata and its dependencies.
+const TAG_READER_PACKAGES = [
+  "music-metadata",
+  "strtok3",
+  "token-types",
+  "media-typer",
+  "win-guid",
+  "@borewit",
+];
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -15,8 +25,12 @@ function createProject(platform) {
     testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     setupFilesAfterEnv: ["<rootDir>/test/support/jest-setup.ts"],
+    transform: {
+      [`/node_modules/(${TAG_READER_PACKAGES.join("|")})/.+\\.js$`]:
+        "<rootDir>/test/support/esm-transformer.js",
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      `/node_modules/(?!${[...TRANSFORMED_PACKAGES, ...TAG_READER_PACKAGES].join("|")})`,
       "/node_modules/@react-native/babel-preset/",
     ],
   };

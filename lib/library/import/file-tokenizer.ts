@@ -8,6 +8,10 @@ import {
 
 import type { RandomAccessFile } from "@/lib/services";
 
+/** An MP4 file starts with a four-byte length, whose leading zeros are no padding. */
+const MIN_PADDING_BYTES = 4;
+const MAX_PADDING_BYTES = 8192;
+
 type ReadRange = { position: number; length: number; mayBeLess?: boolean };
 
 class FileTokenizer extends AbstractRandomAccessTokenizer {
@@ -37,9 +41,19 @@ class FileTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-/** Lets music-metadata read the parts of `file` that it needs, in blocks. */
-export function createFileTokenizer(
+/**
+ * Lets music-metadata read the parts of `file` that it needs, in blocks. It
+ * starts after the zero padding with which some MP3 encoders begin a file.
+ */
+export async function createFileTokenizer(
   file: RandomAccessFile,
-): IRandomAccessTokenizer {
-  return new ReadAheadTokenizer(new FileTokenizer(file));
+): Promise<IRandomAccessTokenizer> {
+  const tokenizer = new ReadAheadTokenizer(new FileTokenizer(file));
+  const head = new Uint8Array(MAX_PADDING_BYTES);
+  await tokenizer.peekBuffer(head, { mayBeLess: true });
+  const paddingLength = head.findIndex((byte) => byte !== 0);
+  if (paddingLength >= MIN_PADDING_BYTES) {
+    tokenizer.setPosition(paddingLength);
+  }
+  return tokenizer;
 }

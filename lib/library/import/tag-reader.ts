@@ -42,6 +42,10 @@ const FORMAT_PATTERNS: [RegExp, AudioFormat][] = [
 /** MP4 sample entries of FairPlay, Audible and Common Encryption. */
 const PROTECTED_CODEC_IDS = ["drms", "aavd", "enca"];
 
+const MPEG_STREAM_PATTERN = /^(MPEG|ADTS)/;
+/** Random bytes contain a few valid frame headers, but never this many in a row. */
+const MIN_MPEG_STREAM_DURATION_SEC = 0.5;
+
 function isProtected({ trackInfo }: IFormat): boolean {
   return trackInfo.some(({ codecId = "" }) =>
     PROTECTED_CODEC_IDS.includes(codecId),
@@ -59,20 +63,41 @@ function createFailure(cause: TagReadFailure): TagReadResult {
   return { isReadable: false, cause };
 }
 
-function convertMetadata(metadata: IAudioMetadata): TagReadResult {
-  const { hasVideo, codec, duration: durationSec = 0 } = metadata.format;
+/** Returns `null` when the file holds no playable stream. */
+function measureDurationSec(
+  { container = "", duration = 0, bitrate }: IFormat,
+  sizeBytes: number,
+): number | null {
+  if (!Number.isFinite(duration) || duration <= 0 || bitrate === 0) {
+    return null;
+  }
+  if (!MPEG_STREAM_PATTERN.test(container)) {
+    return duration;
+  }
+  // The header of a truncated stream still states the full duration.
+  const durationSec = bitrate
+    ? Math.min(duration, (sizeBytes * 8) / bitrate)
+    : duration;
+  return durationSec < MIN_MPEG_STREAM_DURATION_SEC ? null : durationSec;
+}
+
+function convertMetadata(
+  metadata: IAudioMetadata,
+  sizeBytes: number,
+): TagReadResult {
   const format = identifyFormat(metadata.format);
+  const durationSec = measureDurationSec(metadata.format, sizeBytes);
   if (isProtected(metadata.format)) {
     return createFailure("protected");
   }
-  if (hasVideo) {
+  if (metadata.format.hasVideo) {
     return createFailure("notAudio");
   }
-  if (format === null && codec !== undefined) {
-    return createFailure("unsupportedFormat");
-  }
-  if (format === null || !Number.isFinite(durationSec) || durationSec <= 0) {
+  if (durationSec === null) {
     return createFailure("corrupt");
+  }
+  if (format === null) {
+    return createFailure("unsupportedFormat");
   }
   return {
     isReadable: true,
@@ -82,9 +107,9 @@ function convertMetadata(metadata: IAudioMetadata): TagReadResult {
 
 async function parseTags(file: RandomAccessFile): Promise<TagReadResult> {
   try {
-    return convertMetadata(
-      await parseFromTokenizer(createFileTokenizer(file), PARSE_OPTIONS),
-    );
+    const tokenizer = await createFileTokenizer(file);
+    const metadata = await parseFromTokenizer(tokenizer, PARSE_OPTIONS);
+    return convertMetadata(metadata, file.sizeBytes);
   } catch (error) {
     const isUnknownType =
       error instanceof CouldNotDetermineFileTypeError ||
