@@ -1,13 +1,29 @@
 import { deleteDatabaseAsync } from "expo-sqlite";
 
 import type { ResetMode } from "@/dev/reset-mode";
-import { openBlobStore } from "@/dev/services/blob-store";
+import { seedSamples } from "@/dev/sample-library/seed-samples";
+import { openBlobStore, type BlobStore } from "@/dev/services/blob-store";
 import { createPreviewServices } from "@/dev/services/create-preview-services";
+import { createAppContext } from "@/lib/create-app-context";
 import { DATABASE_NAME } from "@/lib/device/sql-driver";
 import type { AppServices } from "@/lib/services";
 
 /** Written last, so that an interrupted first launch starts again. */
 const INITIALIZED_KEY = "preview.isInitialized";
+
+async function addSamples(
+  services: AppServices,
+  blobStore: BlobStore,
+): Promise<void> {
+  const context = await createAppContext(services);
+  try {
+    await seedSamples(context, (path, bytes) =>
+      blobStore.writeBlob(path, new Blob([bytes])),
+    );
+  } finally {
+    await context.database.close();
+  }
+}
 
 /** The first launch in a browser profile is the same as `?samples`. */
 export async function preparePreview(
@@ -22,6 +38,9 @@ export async function preparePreview(
   await deleteDatabaseAsync(DATABASE_NAME);
   localStorage.clear();
   await blobStore.deleteByPrefix("");
+  if (resetMode !== "fresh") {
+    await addSamples(services, blobStore);
+  }
   localStorage.setItem(INITIALIZED_KEY, "true");
   return services;
 }
