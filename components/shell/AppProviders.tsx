@@ -4,6 +4,7 @@ import { Portal } from "react-native-paper";
 
 import { AppReactContext } from "@/components/hooks/use-app-context";
 import MessageBar from "@/components/shell/MessageBar";
+import { startAnalysisQueue } from "@/lib/analysis/analysis-queue";
 import type { AppContext } from "@/lib/app-context";
 import { ensureLibraryLoaded } from "@/lib/library/track-store";
 import { showError } from "@/lib/messages";
@@ -20,6 +21,7 @@ export default function AppProviders({
       showError(context.store, error),
     );
   }, [context]);
+  useEffect(() => startAnalysisQueue(context), [context]);
 
   return (
     <AppReactContext value={context}>
