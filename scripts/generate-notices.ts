@@ -31,7 +31,7 @@ function readCopyrightLines(packageDirectory: string): string[] {
     .filter((entry) => entry.isFile() && LICENSE_FILE_PATTERN.test(entry.name))
     .map(({ name }) => readFileSync(path.join(packageDirectory, name), "utf8"))
     .flatMap((text) => [...text.matchAll(COPYRIGHT_PATTERN)])
-    .map((match) => match[1].trim());
+    .map(([, line = ""]) => line.trim());
   return [...new Set(lines)];
 }
 

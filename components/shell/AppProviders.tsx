@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
 import { AppReactContext } from "@/components/hooks/use-app-context";
+import LockHost from "@/components/lock/LockHost";
 import MessageBar from "@/components/shell/MessageBar";
 import { startAnalysisQueue } from "@/lib/analysis/analysis-queue";
 import type { AppContext } from "@/lib/app-context";
@@ -26,7 +27,10 @@ export default function AppProviders({
   return (
     <AppReactContext value={context}>
       <JotaiProvider store={context.store}>
-        <Portal.Host>{children}</Portal.Host>
+        <Portal.Host>
+          {children}
+          <LockHost />
+        </Portal.Host>
         <MessageBar />
       </JotaiProvider>
     </AppReactContext>
