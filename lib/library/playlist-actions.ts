@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import type { ZodString } from "zod";
 
 import type { AppContext, AppStore } from "@/lib/app-context";
 import type { Transaction } from "@/lib/database/database";
@@ -15,18 +16,20 @@ import { requireUnlock } from "@/lib/lock/lock-guard";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import { createNameKey } from "@/lib/text";
 
-/** Returns why `name` cannot be used beside `otherPlaylists`, or `null`. */
-export function findPlaylistNameError(
-  name: string,
-  otherPlaylists: readonly Playlist[],
-): string | null {
-  const { error } = playlistSchema.shape.name.safeParse(name);
-  const isTaken = otherPlaylists.some(
-    (other) => createNameKey(other.name) === createNameKey(name),
+/** Accepts a name that no playlist other than `ownId` has, and trims it. */
+export function createPlaylistNameSchema(
+  playlists: readonly Playlist[],
+  ownId?: string,
+): ZodString {
+  return playlistSchema.shape.name.refine(
+    (name) =>
+      playlists.every(
+        (other) =>
+          other.id === ownId ||
+          createNameKey(other.name) !== createNameKey(name),
+      ),
+    "You already have a playlist with this name.",
   );
-  return isTaken
-    ? "You already have a playlist with this name."
-    : (error?.issues[0]?.message ?? null);
 }
 
 export function selectTemplatesUsingPlaylist(
@@ -144,14 +147,12 @@ function validateName(
   playlistId: string,
   name: string,
 ): string {
-  const message = findPlaylistNameError(
-    name,
-    store.get(playlistsAtom).filter(({ id }) => id !== playlistId),
-  );
-  if (message !== null) {
-    throw new UserFacingError(message);
+  const schema = createPlaylistNameSchema(store.get(playlistsAtom), playlistId);
+  const result = schema.safeParse(name);
+  if (!result.success) {
+    throw new UserFacingError(result.error.issues[0]?.message);
   }
-  return name.trim();
+  return result.data;
 }
 
 /** Drops repeated ids and the ids of deleted tracks. */
