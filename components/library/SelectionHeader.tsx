@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { useAndroidBack } from "@/components/hooks/use-android-back";
+import SelectAllButton from "@/components/library/SelectAllButton";
+import type { TrackSelection } from "@/components/library/use-track-selection";
+import ScreenHeader from "@/components/ui/ScreenHeader";
+import { formatInteger } from "@/lib/format";
+import type { Track } from "@/lib/library/track";
+
+type SelectionHeaderProps = {
+  selection: TrackSelection;
+  listedTracks: readonly Track[];
+  onClose(): void;
+};
+
+export default function SelectionHeader({
+  selection,
+  listedTracks,
+  onClose,
+}: SelectionHeaderProps): ReactNode {
+  useAndroidBack(onClose);
+  return (
+    <ScreenHeader
+      title={`${formatInteger(selection.selectedIds.size)} selected`}
+      leading="close"
+      onLeadingPress={onClose}
+    >
+      <SelectAllButton selection={selection} tracks={listedTracks} />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,100 @@
+import { useDeferredValue, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import CardList from "@/components/library/CardList";
+import LibraryGate from "@/components/library/LibraryGate";
+import ListSheetFooter from "@/components/library/ListSheetFooter";
+import SelectAllButton from "@/components/library/SelectAllButton";
+import TrackRow from "@/components/library/TrackRow";
+import { useTrackQuery } from "@/components/library/use-track-query";
+import { useTrackSelection } from "@/components/library/use-track-selection";
+import Button from "@/components/ui/Button";
+import SearchField from "@/components/ui/SearchField";
+import Sheet from "@/components/ui/Sheet";
+import StateCard from "@/components/ui/StateCard";
+import { formatInteger } from "@/lib/format";
+import { DEFAULT_TRACK_QUERY } from "@/lib/library/track-query";
+import { SPACING } from "@/lib/theme";
+
+type PickerMode =
+  | { mode: "single"; onPick(trackId: string): void }
+  | {
+      mode: "multiple";
+      initialTrackIds?: readonly string[];
+      onConfirm(trackIds: string[]): void;
+    };
+
+type TrackPickerProps = PickerMode & { title: string; onClose(): void };
+
+/** A searchable sheet of all tracks. The caller unmounts it after a choice. */
+export default function TrackPicker(props: TrackPickerProps): ReactNode {
+  return (
+    <Sheet title={props.title} layout="list" onClose={props.onClose}>
+      <LibraryGate>
+        <PickerContent {...props} />
+      </LibraryGate>
+    </Sheet>
+  );
+}
+
+function PickerContent(props: PickerMode): ReactNode {
+  const [query, setQuery] = useState(DEFAULT_TRACK_QUERY);
+  const deferredQuery = useDeferredValue(query);
+  const tracks = useTrackQuery(deferredQuery);
+  const selection = useTrackSelection(
+    props.mode === "multiple" ? props.initialTrackIds : undefined,
+  );
+  const { selectedIds } = selection;
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder="Search title, artist or album"
+          value={query.searchText}
+          onChangeText={(searchText) => setQuery({ ...query, searchText })}
+        />
+      </View>
+      <CardList
+        items={tracks}
+        scrollResetKey={deferredQuery}
+        renderRow={(track) =>
+          props.mode === "single" ? (
+            <TrackRow track={track} onPress={({ id }) => props.onPick(id)} />
+          ) : (
+            <TrackRow
+              track={track}
+              role="checkbox"
+              isSelected={selectedIds.has(track.id)}
+              onPress={selection.toggleTrack}
+            />
+          )
+        }
+        emptyState={
+          <StateCard
+            artwork="magnify"
+            title="No tracks found"
+            message={
+              deferredQuery.searchText.trim() === ""
+                ? "Import your music in the Library first."
+                : "Check the spelling, or try fewer words."
+            }
+          />
+        }
+      />
+      {props.mode === "multiple" && (
+        <ListSheetFooter>
+          <SelectAllButton selection={selection} tracks={tracks} />
+          <Button
+            label={`Done (${formatInteger(selectedIds.size)})`}
+            onPress={() => props.onConfirm(Array.from(selectedIds))}
+          />
+        </ListSheetFooter>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+});
