@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { Portal } from "react-native-paper";
 
 import { AppReactContext } from "@/components/hooks/use-app-context";
+import ImportHost from "@/components/import/ImportHost";
 import LockHost from "@/components/lock/LockHost";
 import MessageBar from "@/components/shell/MessageBar";
 import { startAnalysisQueue } from "@/lib/analysis/analysis-queue";
@@ -29,6 +30,7 @@ export default function AppProviders({
       <JotaiProvider store={context.store}>
         <Portal.Host>
           {children}
+          <ImportHost />
           <LockHost />
         </Portal.Host>
         <MessageBar />

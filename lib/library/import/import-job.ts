@@ -22,6 +22,12 @@ const PROGRESS_INTERVAL_MS = 100;
 
 export const importJobAtom = atom<ImportJob>({ state: "idle" });
 
+export function getProgressFraction(progress: ImportProgress): number {
+  return progress.step === "copying"
+    ? progress.doneCount / progress.fileCount
+    : 0;
+}
+
 async function pickSources(
   filePicker: FilePicker,
   kind: SourceKind,

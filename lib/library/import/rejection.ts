@@ -19,4 +19,8 @@ export const REJECTION_MESSAGES: Record<RejectionCause, string> = {
   tooDeep: `This folder is more than ${MAX_DIRECTORY_DEPTH} levels deep. Import it on its own.`,
 };
 
-export type Rejection = { sourcePath: string; cause: RejectionCause };
+export type Rejection = {
+  status: "rejected";
+  sourcePath: string;
+  cause: RejectionCause;
+};

@@ -78,14 +78,14 @@ export async function scanSources(
     depth: number,
   ): Promise<void> {
     if (depth > MAX_DIRECTORY_DEPTH) {
-      rejections.push({ sourcePath, cause: "tooDeep" });
+      rejections.push({ status: "rejected", sourcePath, cause: "tooDeep" });
       return;
     }
     const [listing] = await Promise.allSettled([
       listImportableEntries(directory),
     ]);
     if (listing.status === "rejected") {
-      rejections.push({ sourcePath, cause: "unreadable" });
+      rejections.push({ status: "rejected", sourcePath, cause: "unreadable" });
       return;
     }
     await scanEntries(listing.value, `${sourcePath}/`, depth + 1);

@@ -11,7 +11,7 @@ import {
 import { createTrack } from "@/lib/library/import/create-track";
 import {
   MAX_FILE_SIZE_MB,
-  type RejectionCause,
+  type Rejection,
 } from "@/lib/library/import/rejection";
 import type { ScannedFile } from "@/lib/library/import/scan-sources";
 import type { Track } from "@/lib/library/track";
@@ -34,7 +34,7 @@ export type StagedFile = {
 export type StagingResult =
   | StagedFile
   | { status: "duplicate"; sourcePath: string; trackId: string }
-  | { status: "rejected"; sourcePath: string; cause: RejectionCause };
+  | Rejection;
 
 /** The files of the unsaved batch, by `createContentKey`. */
 export type StagedFiles = ReadonlyMap<string, StagedFile>;

@@ -1,0 +1,40 @@
+import { atom, useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+
+import { useImport } from "@/components/import/use-import";
+import Button, { type ButtonProps } from "@/components/ui/Button";
+import {
+  getProgressFraction,
+  importJobAtom,
+} from "@/lib/library/import/import-job";
+
+const importPercentAtom = atom((get) => {
+  const job = get(importJobAtom);
+  return job.state === "running"
+    ? Math.floor(getProgressFraction(job.progress) * 100)
+    : null;
+});
+
+type ImportButtonProps = Partial<
+  Pick<ButtonProps, "label" | "variant" | "icon" | "style">
+>;
+
+/** Starts an import. While one runs, it shows and reopens its progress. */
+export default function ImportButton({
+  label = "Import",
+  icon = "plus",
+  ...buttonProps
+}: ImportButtonProps): ReactNode {
+  const openImport = useImport();
+  const percent = useAtomValue(importPercentAtom);
+  const isImporting = percent !== null;
+  return (
+    <Button
+      {...buttonProps}
+      icon={isImporting ? "progress-download" : icon}
+      label={isImporting ? `${percent}%` : label}
+      accessibilityLabel={isImporting ? `Importing, ${percent}%` : label}
+      onPress={() => openImport.run()}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { router, type Href } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useMemo, type ReactNode } from "react";
+
+import { useAppContext } from "@/components/hooks/use-app-context";
+import DanceCountGrid from "@/components/import/DanceCountGrid";
+import ImportTotals from "@/components/import/ImportTotals";
+import RejectedFiles from "@/components/import/RejectedFiles";
+import AppText from "@/components/ui/AppText";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import ButtonRow from "@/components/ui/ButtonRow";
+import Divider from "@/components/ui/Divider";
+import Sheet from "@/components/ui/Sheet";
+import { formatCount } from "@/lib/format";
+import type { ImportReport } from "@/lib/library/import/import-audio-files";
+import { summarizeImport } from "@/lib/library/import/import-summary";
+import { tracksByIdAtom } from "@/lib/library/track-store";
+import { templatesAtom } from "@/lib/rounds/template-store";
+
+type ImportReportSheetProps = { report: ImportReport; onClose(): void };
+
+function getTitle({
+  results,
+  remainingCount,
+  isCancelled,
+}: ImportReport): string {
+  if (remainingCount > 0 || isCancelled) {
+    return "Import stopped";
+  }
+  if (results.length === 0) {
+    return "No music found";
+  }
+  return results.every(({ status }) => status === "rejected")
+    ? "Nothing imported"
+    : "Import complete";
+}
+
+function getExplanation({
+  results,
+  remainingCount,
+  isCancelled,
+}: ImportReport): string | null {
+  if (remainingCount > 0) {
+    return `${formatCount(remainingCount, "file")} left. Import the same music again to continue; nothing is added twice.`;
+  }
+  if (isCancelled) {
+    return "Your library is unchanged.";
+  }
+  return results.length === 0
+    ? "That folder has no audio files. Choose the folder that holds your tracks."
+    : null;
+}
+
+export default function ImportReportSheet({
+  report,
+  onClose,
+}: ImportReportSheetProps): ReactNode {
+  const { store } = useAppContext();
+  const hasRounds = useAtomValue(templatesAtom).length > 0;
+  // Read once, since the analysis changes the tracks many times a second.
+  const summary = useMemo(
+    () => summarizeImport(report, store.get(tracksByIdAtom)),
+    [report, store],
+  );
+  const { danceCounts, unassignedCount, reviewCount, rejections } = summary;
+  const explanation = getExplanation(report);
+  const canCreateFirstRound = !hasRounds && danceCounts.length > 0;
+
+  function openRoute(href: Href): void {
+    onClose();
+    router.navigate(href);
+  }
+
+  return (
+    <Sheet title={getTitle(report)} onClose={onClose}>
+      {report.failureMessage !== null && (
+        <Banner
+          tone="error"
+          icon="alert-circle-outline"
+          text={report.failureMessage}
+        />
+      )}
+      {explanation !== null && (
+        <AppText color="textMuted">{explanation}</AppText>
+      )}
+      {report.results.length > 0 && <ImportTotals summary={summary} />}
+      {danceCounts.length > 0 && (
+        <>
+          <Divider />
+          <DanceCountGrid danceCounts={danceCounts} />
+        </>
+      )}
+      {unassignedCount > 0 && (
+        <Banner
+          icon="help-circle-outline"
+          text={`${formatCount(unassignedCount, "track has", "tracks have")} no dance yet`}
+          action={{
+            label: "Assign",
+            onPress: () => openRoute("/tracks/assign"),
+          }}
+        />
+      )}
+      {reviewCount > 0 && (
+        <Banner
+          tone="info"
+          icon="eye-outline"
+          text={`${formatCount(reviewCount, "dance was", "dances were")} guessed from the title. Check under “To review” in the Library.`}
+        />
+      )}
+      {rejections.length > 0 && <RejectedFiles rejections={rejections} />}
+      <ButtonRow>
+        <Button
+          label="Done"
+          variant={canCreateFirstRound ? "tonal" : "primary"}
+          onPress={onClose}
+        />
+        {canCreateFirstRound && (
+          <Button
+            label="Create round"
+            onPress={() => openRoute("/rounds/new")}
+          />
+        )}
+      </ButtonRow>
+    </Sheet>
+  );
+}
