@@ -43,6 +43,10 @@ async function storeData(
 ) {
   for (const track of tracks.filter(({ isMissing }) => !isMissing)) {
     services.fileStore.files.set(track.fileUri, Buffer.from(track.id));
+    services.audioSystem.durationsSecByUri.set(
+      await services.fileStore.resolveUri(track.fileUri),
+      track.durationSec,
+    );
   }
   await database.runTransaction(async (transaction) => {
     await writeTracks(store, transaction, tracks);
