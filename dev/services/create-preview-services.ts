@@ -8,6 +8,7 @@ import {
   createBrowserShareSheet,
 } from "@/dev/services/sharing";
 import { createLoudnessMeter } from "@/lib/analysis/loudness-meter";
+import { createDeviceAudioSystem } from "@/lib/device/audio-system";
 import { deviceCrypto } from "@/lib/device/crypto";
 import { deviceSpeech } from "@/lib/device/speech";
 import { openDeviceSqlDriver } from "@/lib/device/sql-driver";
@@ -26,7 +27,7 @@ export function createPreviewServices(blobStore: BlobStore): AppServices {
   return {
     openSqlDriver: openDeviceSqlDriver,
     playableFormats: ["mp3", "m4a", "aac", "wav", "flac", "ogg", "opus"],
-    audioSystem: { activateSession: rejectAsUnavailable },
+    audioSystem: createDeviceAudioSystem(),
     audioDecoder: browserAudioDecoder,
     loudnessMeter: createLoudnessMeter(systemClock),
     tagReader: createTagReader(fileStore),
