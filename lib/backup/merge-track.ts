@@ -64,14 +64,16 @@ export function mergeTrack(local: Track, backupTrack: BackupTrack): Track {
 /** Returns `backup` unless `local` has an analysis or a tempo that it lacks. */
 function selectMoreComplete(local: Track, backup: Track): Track {
   const lacksAnalysis =
-    local.analysisStatus === "done" && backup.analysisStatus !== "done";
+    local.analysisStatus !== "pending" && backup.analysisStatus === "pending";
   const lacksTempo = local.bpm !== null && backup.bpm === null;
   return lacksAnalysis || lacksTempo ? local : backup;
 }
 
-/** A stored "running" would mean that the analysis crashed on this device. */
+/** An analysis that failed or was interrupted elsewhere may succeed here. */
 function getRestoredAnalysisStatus({
   analysisStatus,
 }: BackupTrack): Track["analysisStatus"] {
-  return analysisStatus === "running" ? "pending" : analysisStatus;
+  const isUnfinished =
+    analysisStatus === "running" || analysisStatus === "failed";
+  return isUnfinished ? "pending" : analysisStatus;
 }
