@@ -1,4 +1,4 @@
-import { readLogPage, summarizeLogEntry } from "@/lib/log/log-days";
+import { readRecentDays, summarizeLogEntry } from "@/lib/log/log-days";
 import { buildLogEntry, buildLogItem } from "@/test/support/log-builders";
 import { createTestContext } from "@/test/support/test-context";
 
@@ -20,36 +20,38 @@ const ENTRIES = [
 it("groups entries by local day, newest first", async () => {
   const context = await createTestContext({ logEntries: ENTRIES });
 
-  expect(getIdsByDay(await readLogPage(context, 50))).toEqual([
+  expect(getIdsByDay(await readRecentDays(context, 50))).toEqual([
     ["tuesday"],
     ["monday-night", "monday-morning"],
     ["sunday"],
   ]);
 });
 
-it("ends a page with a whole day", async () => {
+it("reads the whole day of the last entry", async () => {
   const context = await createTestContext({ logEntries: ENTRIES });
 
-  const { days } = await readLogPage(context, 2);
+  const { days } = await readRecentDays(context, 2);
 
   expect(days.map(({ dancedSec }) => dancedSec)).toEqual([100, 200]);
 });
 
-it("continues with the day before on the next page", async () => {
-  const context = await createTestContext({ logEntries: ENTRIES });
-  const { nextBefore } = await readLogPage(context, 2);
+it.each([
+  [2, true],
+  [5, false],
+])(
+  "reports whether more than %i of 4 entries can be read",
+  async (count, expected) => {
+    const context = await createTestContext({ logEntries: ENTRIES });
 
-  const page = await readLogPage(context, 2, nextBefore);
-
-  expect(getIdsByDay(page)).toEqual([["sunday"]]);
-  expect(page.nextBefore).toBeNull();
-});
+    expect((await readRecentDays(context, count)).hasMore).toBe(expected);
+  },
+);
 
 it("reads each of 250 entries with the same start time once", async () => {
   const logEntries = Array.from({ length: 250 }, () => buildLogEntry());
   const context = await createTestContext({ logEntries });
 
-  const [ids] = getIdsByDay(await readLogPage(context, 1));
+  const [ids] = getIdsByDay(await readRecentDays(context, 1));
 
   expect(ids.sort()).toEqual(logEntries.map(({ id }) => id).sort());
 });

@@ -21,11 +21,11 @@ export type LogDay = {
   dancedSec: number;
 };
 
-export type LogPage = {
+export type RecentDays = {
   /** Newest first. */
   days: LogDay[];
-  /** The `before` of the next page, or `null` on the last page. */
-  nextBefore: Date | null;
+  /** False when `days` is known to be the whole log. */
+  hasMore: boolean;
 };
 
 export function summarizeLogEntry({ items, ...fields }: LogEntry): LogSummary {
@@ -40,26 +40,20 @@ export function summarizeLogEntry({ items, ...fields }: LogEntry): LogSummary {
 }
 
 /**
- * Reads at least `minEntryCount` entries that started before `before`. A page
- * holds whole local days, so the totals of its last day are complete.
+ * Reads the newest `minEntryCount` entries and the rest of the last one's local
+ * day, so that the totals of every day are complete.
  */
-export async function readLogPage(
+export async function readRecentDays(
   context: AppContext,
   minEntryCount: number,
-  before?: Date,
-): Promise<LogPage> {
-  const lastStartTime = await readStartTimeAtIndex(
-    context,
-    minEntryCount - 1,
-    before,
-  );
-  const from = lastStartTime ? startOfDay(lastStartTime) : undefined;
+): Promise<RecentDays> {
+  const lastStartTime = await readStartTimeAtIndex(context, minEntryCount - 1);
   const summaries = await mapLogEntries(
     context,
-    { from, before },
+    lastStartTime ? { from: startOfDay(lastStartTime) } : {},
     summarizeLogEntry,
   );
-  return { days: groupByDay(summaries), nextBefore: from ?? null };
+  return { days: groupByDay(summaries), hasMore: lastStartTime !== null };
 }
 
 function groupByDay(summaries: readonly LogSummary[]): LogDay[] {

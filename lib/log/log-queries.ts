@@ -58,20 +58,15 @@ export async function mapLogEntries<Result>(
   return results;
 }
 
-/**
- * Returns the start time of the entry at `index`, counted from the newest one
- * that started before `before`, or `null` when there are not that many.
- */
+/** Index 0 is the newest entry. Returns `null` past the oldest one. */
 export async function readStartTimeAtIndex(
   { database }: AppContext,
   index: number,
-  before?: Date,
 ): Promise<Date | null> {
   const [row] = await database.runQuery((orm) =>
     orm
       .select({ startedAt: startedAtColumn })
       .from(logEntriesTable)
-      .where(before && lt(startedAtColumn, before.toISOString()))
       .orderBy(desc(startedAtColumn))
       .limit(1)
       .offset(index),

@@ -21,8 +21,16 @@ it("starts a week on Monday at local midnight", async () => {
   ]);
 
   expect(weeks.slice(-2)).toEqual([
-    { startDate: new Date("2027-03-22T00:00"), entryCount: 1, dancedSec: 100 },
-    { startDate: new Date("2027-03-29T00:00"), entryCount: 2, dancedSec: 200 },
+    {
+      startDate: new Date("2027-03-22T00:00"),
+      entryCount: 1,
+      dancedMinutes: 2,
+    },
+    {
+      startDate: new Date("2027-03-29T00:00"),
+      entryCount: 2,
+      dancedMinutes: 3,
+    },
   ]);
 });
 

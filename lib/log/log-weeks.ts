@@ -11,7 +11,8 @@ export type WeekTotals = {
   /** Monday, local midnight. */
   startDate: Date;
   entryCount: number;
-  dancedSec: number;
+  /** Rounded to a whole number. */
+  dancedMinutes: number;
 };
 
 /** Returns the totals of the recent weeks. The current week is the last one. */
@@ -27,10 +28,11 @@ export async function readRecentWeeks(
       { from: startDate, before: addWeeks(startDate, 1) },
       (entry) => computeLogTotals(entry.items).dancedSec,
     );
+    const dancedSec = durationsSec.reduce((total, value) => total + value, 0);
     weeks.push({
       startDate,
       entryCount: durationsSec.length,
-      dancedSec: durationsSec.reduce((total, value) => total + value, 0),
+      dancedMinutes: Math.round(dancedSec / 60),
     });
   }
   return weeks;
