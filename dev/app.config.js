@@ -1,8 +1,21 @@
-export default {
-  name: "Final Six",
-  slug: "final-six-preview",
-  scheme: "finalsix",
+const {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
+} = require("../app.config");
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
   platforms: ["web"],
-  userInterfaceStyle: "automatic",
-  web: { bundler: "metro", output: "single" },
+  web: {
+    bundler: "metro",
+    output: "single",
+    favicon: "../assets/images/favicon.png",
+  },
 };
