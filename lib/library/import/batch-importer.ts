@@ -2,11 +2,8 @@ import type { AppContext } from "@/lib/app-context";
 import type { Rejection } from "@/lib/library/import/rejection";
 import { saveBatch } from "@/lib/library/import/save-batch";
 import type { ScannedFile } from "@/lib/library/import/scan-sources";
-import {
-  createContentKey,
-  stageFile,
-  type StagedFile,
-} from "@/lib/library/import/stage-file";
+import { stageFile, type StagedFile } from "@/lib/library/import/stage-file";
+import { createContentKey } from "@/lib/library/track";
 import { tracksByIdAtom } from "@/lib/library/track-store";
 
 const MAX_BATCH_DURATION_MS = 3000;

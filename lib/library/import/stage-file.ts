@@ -14,7 +14,7 @@ import {
   type Rejection,
 } from "@/lib/library/import/rejection";
 import type { ScannedFile } from "@/lib/library/import/scan-sources";
-import type { Track } from "@/lib/library/track";
+import { createContentKey, type Track } from "@/lib/library/track";
 import type { AudioFormat, FileDigest } from "@/lib/services";
 import { MUSIC_DIRECTORY, TEMPORARY_DIRECTORY } from "@/lib/storage-paths";
 
@@ -38,10 +38,6 @@ export type StagingResult =
 
 /** The files of the unsaved batch, by `createContentKey`. */
 export type StagedFiles = ReadonlyMap<string, StagedFile>;
-
-export function createContentKey({ md5, sizeBytes }: FileDigest): string {
-  return `${md5}:${sizeBytes}`;
-}
 
 function isTooLarge(sizeBytes: number): boolean {
   return sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB;
