@@ -17,10 +17,6 @@ import type { AppServices } from "@/lib/services";
 import { systemClock } from "@/lib/system-clock";
 import { systemRandom } from "@/lib/system-random";
 
-async function rejectAsUnavailable(): Promise<never> {
-  throw new Error("This service is not available in the preview.");
-}
-
 /** Uses the phone's adapter wherever its Expo module runs in a browser. */
 export function createPreviewServices(blobStore: BlobStore): AppServices {
   const fileStore = createBrowserFileStore(blobStore);
