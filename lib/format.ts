@@ -46,3 +46,11 @@ export function formatSigned(value: number, decimalCount = 0): string {
   }
   return `${value > 0 ? "+" : "−"}${magnitude}`;
 }
+
+/** Formats in the decimal units of system settings: "412 MB", "1.5 GB". */
+export function formatByteCount(byteCount: number): string {
+  const megabytes = Math.ceil(byteCount / 1e6);
+  return megabytes < 1000
+    ? `${megabytes} MB`
+    : `${(megabytes / 1000).toFixed(1)} GB`;
+}

@@ -1,8 +1,8 @@
 import type { AppContext } from "@/lib/app-context";
 import { DANCE_IDS, DEFAULT_DANCES, type DanceId } from "@/lib/dances/catalog";
 import { writeTargetBpm } from "@/lib/dances/dance-store";
-import { MAX_BPM, MIN_BPM } from "@/lib/dances/tempo";
 import { UserFacingError } from "@/lib/errors";
+import { isValidBpm, TEMPO_RANGE_MESSAGE } from "@/lib/library/typed-tempo";
 import { requireUnlock } from "@/lib/lock/lock-guard";
 import { writeSettings, type Settings } from "@/lib/settings/settings-store";
 
@@ -22,10 +22,8 @@ export async function setTargetBpm(
   targetBpm: number,
 ): Promise<void> {
   await requireUnlock(context, "settings");
-  if (!(targetBpm >= MIN_BPM && targetBpm <= MAX_BPM)) {
-    throw new UserFacingError(
-      `Enter a tempo from ${MIN_BPM} to ${MAX_BPM} BPM.`,
-    );
+  if (!isValidBpm(targetBpm)) {
+    throw new UserFacingError(TEMPO_RANGE_MESSAGE);
   }
   await context.database.runTransaction((transaction) =>
     writeTargetBpm(context.store, transaction, danceId, targetBpm),

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
+import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+
+const MAX_WIDE_CONTENT_WIDTH = 1080;
+
+type ColumnContentProps = {
+  header: ReactNode;
+  firstColumn: ReactNode;
+  secondColumn: ReactNode;
+};
+
+/** Scrolling cards in two columns on a wide screen, and otherwise in one. */
+export default function ColumnContent({
+  header,
+  firstColumn,
+  secondColumn,
+}: ColumnContentProps): ReactNode {
+  const isWide = useIsWideLayout();
+  const columnStyle = [styles.stack, isWide && styles.wideColumn];
+  return (
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+    >
+      {header}
+      <View style={isWide ? styles.columns : styles.stack}>
+        <View style={columnStyle}>{firstColumn}</View>
+        <View style={columnStyle}>{secondColumn}</View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingBottom: SPACING.xl,
+  },
+  wideContent: {
+    maxWidth: MAX_WIDE_CONTENT_WIDTH,
+    paddingHorizontal: SPACING.lg,
+  },
+  stack: { gap: SPACING.md },
+  columns: { flexDirection: "row", gap: SPACING.lg },
+  wideColumn: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+
+import { useAction } from "@/components/hooks/use-action";
+import ChipGroup from "@/components/ui/ChipGroup";
+import ControlRow from "@/components/ui/ControlRow";
+import Icon from "@/components/ui/Icon";
+import PressableRow from "@/components/ui/PressableRow";
+import Section from "@/components/ui/Section";
+import SwitchRow from "@/components/ui/SwitchRow";
+import { dancesAtom } from "@/lib/dances/dance-store";
+import { formatTempo, type TempoUnit } from "@/lib/dances/tempo";
+import { updateSettings } from "@/lib/settings/settings-actions";
+import { settingsAtom } from "@/lib/settings/settings-store";
+import { editedDanceIdsAtom } from "@/lib/settings/target-tempi";
+
+const TEMPO_UNIT_OPTIONS: { value: TempoUnit; label: string }[] = [
+  { value: "beats", label: "BPM" },
+  { value: "bars", label: "Bars" },
+];
+
+export default function MusicSection(): ReactNode {
+  const { normalizeLoudness, tempoUnit } = useAtomValue(settingsAtom);
+  const waltz = useAtomValue(dancesAtom)["standard-waltz"];
+  const editedCount = useAtomValue(editedDanceIdsAtom).length;
+  const update = useAction(updateSettings);
+  return (
+    <Section title="Music">
+      <SwitchRow
+        leading={<Icon name="volume-high" size={24} color="primary" />}
+        title="Normalize loudness"
+        subtitle="Plays every track equally loud"
+        value={normalizeLoudness}
+        onChange={(value) => update.run({ normalizeLoudness: value })}
+      />
+      <ControlRow
+        leading={<Icon name="metronome" size={24} color="primary" />}
+        title="Tempo unit"
+        subtitle={`Waltz: ${formatTempo(waltz.targetBpm, waltz, tempoUnit)}`}
+      >
+        <ChipGroup
+          label="Tempo unit"
+          options={TEMPO_UNIT_OPTIONS}
+          value={tempoUnit}
+          onChange={(value) => update.run({ tempoUnit: value })}
+        />
+      </ControlRow>
+      <PressableRow
+        icon="dance-ballroom"
+        title="Dances"
+        subtitle="The target tempo of each dance"
+        value={editedCount > 0 ? `${editedCount} changed` : undefined}
+        onPress={() => router.navigate("/settings/dances")}
+      />
+    </Section>
+  );
+}

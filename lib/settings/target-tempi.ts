@@ -1,0 +1,27 @@
+import { atom } from "jotai/vanilla";
+import { z, type ZodType } from "zod";
+
+import { DANCE_IDS, DEFAULT_DANCES, type DanceId } from "@/lib/dances/catalog";
+import { dancesAtom } from "@/lib/dances/dance-store";
+import { parseTypedTempo } from "@/lib/library/typed-tempo";
+
+/** The dances whose target tempo differs from the default. */
+export const editedDanceIdsAtom = atom<readonly DanceId[]>((get) =>
+  DANCE_IDS.filter(
+    (id) => get(dancesAtom)[id].targetBpm !== DEFAULT_DANCES[id].targetBpm,
+  ),
+);
+
+/** Parses to beats. A bare number is read in the unit nearer the default. */
+export function createTargetTempoSchema(
+  danceId: DanceId,
+): ZodType<number, string> {
+  return z.string().transform((text, refinement) => {
+    const tempo = parseTypedTempo(text, DEFAULT_DANCES[danceId]);
+    if (!tempo.isValid) {
+      refinement.addIssue(tempo.message);
+      return z.NEVER;
+    }
+    return tempo.bpmIfBars ?? tempo.bpm;
+  });
+}
