@@ -4,7 +4,11 @@ import { lockStateAtom } from "@/lib/lock/lock-store";
 import type { FakeServices } from "@/test/fakes/fake-services";
 import { renderLockedApp, typeCode } from "@/test/support/keypad";
 import { enterCode, LOCK_CODE } from "@/test/support/lock";
-import { pressControl, renderApp } from "@/test/support/render-app";
+import {
+  pressControl,
+  renderApp,
+  toggleSwitch,
+} from "@/test/support/render-app";
 import { createTestContext } from "@/test/support/test-context";
 
 const initialUrl = "/settings/lock";
@@ -68,7 +72,7 @@ describe("with a lock", () => {
   });
 
   it("stores the protected areas", async () => {
-    await pressControl("Library editing", "switch");
+    await toggleSwitch("Library editing");
 
     expect((await readStoredLock(services)).protectedAreas).toEqual([
       "roundEditing",

@@ -7,7 +7,12 @@ jest.mock("react-native-worklets", () =>
 
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
-  makeMutable: (value) => ({ value, get: () => value, set: () => undefined }),
+  makeMutable: (value) => ({
+    value,
+    get: () => value,
+    set: () => undefined,
+    modify: () => undefined,
+  }),
   useReducedMotion: () => false,
 }));
 jest.mock("react-native-reanimated", () =>
