@@ -72,8 +72,19 @@ export type FileStore = {
   getAvailableBytes(): Promise<number>;
 };
 
-export type AudioFormat =
-  "mp3" | "m4a" | "alac" | "aac" | "wav" | "flac" | "ogg" | "opus" | "aiff";
+export const AUDIO_FORMATS = [
+  "mp3",
+  "m4a",
+  "alac",
+  "aac",
+  "wav",
+  "flac",
+  "ogg",
+  "opus",
+  "aiff",
+] as const;
+
+export type AudioFormat = (typeof AUDIO_FORMATS)[number];
 
 export type AudioTags = {
   /** The format of the content, whatever the file name says. */
@@ -181,7 +192,8 @@ export type Haptics = {
 };
 
 export type Display = {
-  setKeepAwake(isEnabled: boolean): void;
+  /** The screen stays on while any `reason` is enabled. The default is playback. */
+  setKeepAwake(isEnabled: boolean, reason?: "playback" | "import"): void;
   /** Resolves `false` on devices that never rotate to upside-down portrait. */
   canRotateUpsideDown(): Promise<boolean>;
 };

@@ -7,11 +7,8 @@ import {
 import type { AppContext } from "@/lib/app-context";
 import type { DancesById } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
-import type { Track } from "@/lib/library/track";
+import { MAX_ANALYZED_DURATION_SEC, type Track } from "@/lib/library/track";
 import { updateTracks } from "@/lib/library/track-store";
-
-/** The decoder holds a whole track in memory: 80 MB at this duration. */
-const MAX_ANALYZED_DURATION_SEC = 15 * 60;
 
 /** Analyzes `track` with one decode and stores the outcome in one update. */
 export async function analyzeTrack(

@@ -8,8 +8,6 @@ import { Platform } from "react-native";
 
 import type { Display } from "@/lib/services";
 
-const KEEP_AWAKE_TAG = "playback";
-
 /** ActivityInfo.SCREEN_ORIENTATION_FULL_USER: all four, unless auto-rotate is off. */
 const ANDROID_FULL_USER_ORIENTATION = 13;
 
@@ -26,10 +24,10 @@ export async function allowAllOrientations(): Promise<void> {
 }
 
 export const deviceDisplay: Display = {
-  setKeepAwake(isEnabled) {
+  setKeepAwake(isEnabled, reason = "playback") {
     void (isEnabled
-      ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
-      : deactivateKeepAwake(KEEP_AWAKE_TAG));
+      ? activateKeepAwakeAsync(reason)
+      : deactivateKeepAwake(reason));
   },
   // The library answers false for every device without a Home button, but an
   // iPad rotates all the same.

@@ -11,6 +11,8 @@ import { computeTempoDeviation, MAX_BPM, MIN_BPM } from "@/lib/dances/tempo";
 export const MAX_RATING = 5;
 export const MAX_GAIN_CORRECTION_DB = 6;
 export const MAX_SKIP_START_SEC = 120;
+/** The decoder holds a whole track in memory: 80 MB at this duration. */
+export const MAX_ANALYZED_DURATION_SEC = 15 * 60;
 
 const DEFAULT_SKIP_START_SEC = 8;
 const MAX_UNREVIEWED_TEMPO_DEVIATION = 0.08;

@@ -3,11 +3,12 @@ import { dancesAtom } from "@/lib/dances/dance-store";
 import { deriveTempo } from "@/lib/dances/recognition/derive-tempo";
 import { recognizeDance } from "@/lib/dances/recognition/recognize-dance";
 import { getFileStem } from "@/lib/file-name";
-import { getDefaultSkipStartSec, type Track } from "@/lib/library/track";
+import {
+  getDefaultSkipStartSec,
+  MAX_ANALYZED_DURATION_SEC,
+  type Track,
+} from "@/lib/library/track";
 import type { AudioTags, FileDigest } from "@/lib/services";
-
-/** The analysis decodes a whole track into memory. */
-const MAX_ANALYZED_DURATION_SEC = 15 * 60;
 
 export function getInitialAnalysisStatus(
   durationSec: number,

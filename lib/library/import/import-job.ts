@@ -44,7 +44,7 @@ function isCancelling(store: AppStore): boolean {
   return job.state === "running" && job.isCancelling;
 }
 
-function runImport(
+async function runImport(
   context: AppContext,
   sources: SourceEntry[],
 ): Promise<ImportReport> {
@@ -67,10 +67,16 @@ function runImport(
     }
   }
   publishProgress({ step: "scanning", fileCount: 0 });
-  return importAudioFiles(context, sources, {
-    onProgress: publishProgress,
-    isCancelled: () => isCancelling(store),
-  });
+  // Both systems suspend the import when the screen locks.
+  services.display.setKeepAwake(true, "import");
+  try {
+    return await importAudioFiles(context, sources, {
+      onProgress: publishProgress,
+      isCancelled: () => isCancelling(store),
+    });
+  } finally {
+    services.display.setKeepAwake(false, "import");
+  }
 }
 
 /**

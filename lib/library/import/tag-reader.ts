@@ -119,7 +119,9 @@ async function parseTags(file: RandomAccessFile): Promise<TagReadResult> {
 }
 
 /** Creates a reader that judges a file by its content and never by its name. */
-export function createTagReader(fileStore: FileStore): TagReader {
+export function createTagReader(
+  fileStore: Pick<FileStore, "openFile">,
+): TagReader {
   return {
     async readTags(path) {
       const file = await fileStore.openFile(path);
