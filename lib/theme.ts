@@ -66,6 +66,8 @@ export const PLAYBACK_COLORS = {
   progressTrack: "#ffffff3d",
 };
 
+export type PlaybackGradient = keyof typeof PLAYBACK_GRADIENTS;
+
 export const DANCE_TILE_COLORS: Record<DanceCode | "none", string> = {
   W: "#2457b3",
   T: "#9c2140",
@@ -94,6 +96,16 @@ export const FONTS = {
   bold: "Inter_700Bold",
   extraBold: "Inter_800ExtraBold",
   display: "BarlowCondensed_700Bold",
+} as const;
+
+/** Measures of `FONTS.display` in em, for text that is sized to fit. */
+export const DISPLAY_FONT_METRICS = {
+  lineHeight: 1.2,
+  capHeight: 0.7,
+  spaceAboveCaps: 0.3,
+  digitWidth: 0.5,
+  colonWidth: 0.28,
+  averageCapitalWidth: 0.45,
 } as const;
 
 export const TEXT_VARIANTS = {

@@ -6,6 +6,7 @@ import { AppReactContext } from "@/components/hooks/use-app-context";
 import ImportHost from "@/components/import/ImportHost";
 import LockHost from "@/components/lock/LockHost";
 import MessageBar from "@/components/shell/MessageBar";
+import RotatableView from "@/components/shell/RotatableView";
 import { startAnalysisQueue } from "@/lib/analysis/analysis-queue";
 import type { AppContext } from "@/lib/app-context";
 import { ensureLibraryLoaded } from "@/lib/library/track-store";
@@ -28,12 +29,14 @@ export default function AppProviders({
   return (
     <AppReactContext value={context}>
       <JotaiProvider store={context.store}>
-        <Portal.Host>
-          {children}
-          <ImportHost />
-          <LockHost />
-        </Portal.Host>
-        <MessageBar />
+        <RotatableView>
+          <Portal.Host>
+            {children}
+            <ImportHost />
+            <LockHost />
+          </Portal.Host>
+          <MessageBar />
+        </RotatableView>
       </JotaiProvider>
     </AppReactContext>
   );

@@ -3,17 +3,19 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 
 import {
-  ServicesFactoryContext,
+  AppLauncherContext,
+  createAppLauncher,
   type ServicesFactory,
-} from "@/components/shell/services-factory";
+} from "@/components/shell/app-launcher";
 
 /** Starts the app on the services of an entry point. */
 export function registerApp(createServices: ServicesFactory): void {
   void preventAutoHideAsync();
+  const launchApp = createAppLauncher(createServices);
   const routes = require.context("../../app");
   registerRootComponent(() => (
-    <ServicesFactoryContext value={createServices}>
+    <AppLauncherContext value={launchApp}>
       <ExpoRoot context={routes} />
-    </ServicesFactoryContext>
+    </AppLauncherContext>
   ));
 }

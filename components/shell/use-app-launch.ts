@@ -1,8 +1,7 @@
 import { use, useEffect, useState } from "react";
 
-import { ServicesFactoryContext } from "@/components/shell/services-factory";
+import { AppLauncherContext } from "@/components/shell/app-launcher";
 import type { AppContext } from "@/lib/app-context";
-import { createAppContext } from "@/lib/create-app-context";
 
 export type LaunchStatus =
   | { state: "launching" }
@@ -10,20 +9,18 @@ export type LaunchStatus =
   | { state: "failed"; error: unknown };
 
 export function useAppLaunch(): { status: LaunchStatus; retryLaunch(): void } {
-  const createServices = use(ServicesFactoryContext);
+  const launchApp = use(AppLauncherContext);
   const [status, setStatus] = useState<LaunchStatus>({ state: "launching" });
   const isLaunching = status.state === "launching";
 
   useEffect(() => {
     if (isLaunching) {
-      createServices()
-        .then(createAppContext)
-        .then(
-          (context) => setStatus({ state: "ready", context }),
-          (error: unknown) => setStatus({ state: "failed", error }),
-        );
+      launchApp().then(
+        (context) => setStatus({ state: "ready", context }),
+        (error: unknown) => setStatus({ state: "failed", error }),
+      );
     }
-  }, [createServices, isLaunching]);
+  }, [launchApp, isLaunching]);
 
   return { status, retryLaunch: () => setStatus({ state: "launching" }) };
 }

@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
-import { ServicesFactoryContext } from "@/components/shell/services-factory";
+import {
+  AppLauncherContext,
+  createAppLauncher,
+} from "@/components/shell/app-launcher";
 import {
   createFakeServices,
   type FakeServices,
@@ -35,13 +38,11 @@ export async function renderApp({
     await createTestContext(data, services);
   }
   await resizeWindow(window);
-  const createServices = async () => services;
+  const launchApp = createAppLauncher(async () => services);
   renderRouter("./app", {
     initialUrl,
     wrapper: ({ children }) => (
-      <ServicesFactoryContext value={createServices}>
-        {children}
-      </ServicesFactoryContext>
+      <AppLauncherContext value={launchApp}>{children}</AppLauncherContext>
     ),
   });
   await flushPendingWork();
