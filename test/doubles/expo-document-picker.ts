@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { fakeDisk, Paths } from "@/test/doubles/expo-file-system";
 import { createNativeDialog } from "@/test/doubles/native-dialog";
 
-type PickedFile = { name: string; content: string; hasSize?: boolean };
+type PickedFile = { name: string; content: string | Buffer; hasSize?: boolean };
 
 /** `files` is the user's next selection. An empty one cancels the picker. */
 export const fakeSelection = { files: [] as PickedFile[] };
