@@ -4,7 +4,20 @@ import type { Playlist } from "@/lib/library/playlist-store";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import { joinSummaryParts } from "@/lib/rounds/template-summary";
 
-export function summarizeHeats(template: RoundTemplate): string {
+export type OptionGroup = {
+  title: string;
+  summarizeOptions(template: RoundTemplate, playlists: readonly Playlist[]): string;
+};
+
+export const OPTION_GROUPS = {
+  heats: { title: "Heats, rest and lead-in", summarizeOptions: summarizeHeats },
+  sources: { title: "Music sources", summarizeOptions: summarizeSources },
+  filters: { title: "Tempo and rating", summarizeOptions: summarizeFilters },
+  tracks: { title: "How tracks play", summarizeOptions: summarizeTrackOptions },
+  sounds: { title: "Breaks and signals", summarizeOptions: summarizeSounds },
+} satisfies Record<string, OptionGroup>;
+
+function summarizeHeats(template: RoundTemplate): string {
   const { heatCount, sameTrackForHeats, roundRestSec, leadInSec } = template;
   return joinSummaryParts([
     formatCount(heatCount, "heat"),
@@ -24,7 +37,7 @@ export function hasRoundRest({
   return roundCount > 1 && !competitionMode;
 }
 
-export function summarizeSources(
+function summarizeSources(
   { sources }: RoundTemplate,
   playlists: readonly Playlist[],
 ): string {
@@ -52,7 +65,7 @@ export function findDeletedPlaylistIds(
   );
 }
 
-export function summarizeFilters({
+function summarizeFilters({
   tempoTolerancePct,
   minRating,
 }: RoundTemplate): string {
@@ -64,7 +77,7 @@ export function summarizeFilters({
   ]);
 }
 
-export function summarizeSounds(template: RoundTemplate): string {
+function summarizeSounds(template: RoundTemplate): string {
   const { signals, competitionMode, announceDances, breakTrackIds } = template;
   const signalCount =
     Number(signals.danceWarnSec !== null) +
@@ -77,7 +90,7 @@ export function summarizeSounds(template: RoundTemplate): string {
   ]);
 }
 
-export function summarizeTrackOptions({
+function summarizeTrackOptions({
   autoTempo,
   skipStart,
 }: RoundTemplate): string {

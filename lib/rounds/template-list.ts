@@ -14,3 +14,10 @@ export const sortedTemplatesAtom = atom<readonly RoundTemplate[]>((get) =>
 
 /** The template whose actions Home shows. It may have been deleted since. */
 export const selectedTemplateIdAtom = atom<string | null>(null);
+
+/** The template beside the list in a wide layout. `null` if there is none. */
+export const detailTemplateAtom = atom<RoundTemplate | null>((get) => {
+  const templates = get(sortedTemplatesAtom);
+  const selectedId = get(selectedTemplateIdAtom);
+  return templates.find(({ id }) => id === selectedId) ?? templates[0] ?? null;
+});

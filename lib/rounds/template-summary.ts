@@ -4,13 +4,13 @@ import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
 import {
   formatApproximateDuration,
   formatCount,
-  formatDuration,
 } from "@/lib/format";
+import { formatDanceLength } from "@/lib/rounds/dance-summary";
 import {
   buildRoundSchedule,
   computeScheduleDurationSec,
 } from "@/lib/rounds/schedule";
-import type { DanceLength, RoundTemplate } from "@/lib/rounds/template";
+import type { RoundTemplate } from "@/lib/rounds/template";
 
 const MAX_NAMED_DANCE_COUNT = 3;
 
@@ -35,26 +35,14 @@ export function summarizeTemplate(template: RoundTemplate): string {
 }
 
 /** In competition mode the user times the breaks, so only the music counts. */
-export function describeTotalTime(template: RoundTemplate): string {
-  const scope = template.competitionMode ? "of dancing" : "in all";
-  return `${formatTotalTime(template)} ${scope}`;
+export function describeTotalTimeScope(template: RoundTemplate): string {
+  return template.competitionMode ? "of dancing" : "in all";
 }
 
 export function formatTotalTime(template: RoundTemplate): string {
   return formatApproximateDuration(
     computeScheduleDurationSec(buildRoundSchedule(template)),
   );
-}
-
-export function formatDanceLength(length: NonNullable<DanceLength>): string {
-  switch (length) {
-    case "secondHighlight":
-      return "to the 2nd highlight";
-    case "wholeSong":
-      return "whole song";
-    default:
-      return formatDuration(length);
-  }
 }
 
 /** Formats as "Today", "Yesterday", "4 Jan" or "4 Jan 2026". */

@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import { atom, useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+
+import Button from "@/components/ui/Button";
+import StateView from "@/components/ui/StateView";
+import { libraryStatusAtom, tracksByIdAtom } from "@/lib/library/track-store";
+
+const isLibraryEmptyAtom = atom(
+  (get) => get(libraryStatusAtom).state === "ready" && get(tracksByIdAtom).size === 0,
+);
+
+export default function HomeEmptyState({ onCreate }: { onCreate(): void }): ReactNode {
+  const isLibraryEmpty = useAtomValue(isLibraryEmptyAtom);
+  return (
+    <StateView
+      artwork="logo"
+      title="No final rounds yet"
+      message="Choose your dances once. After that, a final with fresh music starts in two taps."
+    >
+      <Button label="Create round" onPress={onCreate} />
+      {isLibraryEmpty && (
+        <Button label="Set up music" variant="text" onPress={() => router.navigate("/library")} />
+      )}
+    </StateView>
+  );
+}

@@ -1,0 +1,70 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useColors } from "@/components/hooks/use-colors";
+import TemplateActions from "@/components/rounds/home/TemplateActions";
+import TemplateFigures from "@/components/rounds/home/TemplateFigures";
+import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
+import { useMusicAssessment } from "@/components/rounds/use-music-assessment";
+import AppText from "@/components/ui/AppText";
+import DanceTile from "@/components/ui/DanceTile";
+import Row from "@/components/ui/Row";
+import ScreenContent from "@/components/ui/ScreenContent";
+import Section from "@/components/ui/Section";
+import { playlistsAtom } from "@/lib/library/playlist-store";
+import { describeDanceMusic, formatDanceLength, formatDanceNameInStyle } from "@/lib/rounds/dance-summary";
+import { OPTION_GROUPS } from "@/lib/rounds/option-summaries";
+import type { RoundTemplate } from "@/lib/rounds/template";
+import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+
+type TemplateDetailProps = { template: RoundTemplate; commands: TemplateCommands };
+
+/** The pane beside the list in a wide layout. */
+export default function TemplateDetail({ template, commands }: TemplateDetailProps): ReactNode {
+  const colors = useColors();
+  const assessment = useMusicAssessment(template);
+  const playlists = useAtomValue(playlistsAtom);
+  return (
+    <>
+      <ScreenContent key={template.id}>
+        <TemplateFigures template={template} />
+        <Section title="Running order">
+          {template.danceIds.map((danceId, index) => {
+            const music = assessment?.find((entry) => entry.danceId === danceId);
+            return (
+              <Row
+                key={index}
+                title={formatDanceNameInStyle(danceId, template.style)}
+                subtitle={describeDanceMusic(music)}
+                subtitleColor={music?.trackCount === 0 ? "warning" : undefined}
+                leading={<DanceTile danceId={danceId} />}
+                trailing={
+                  <AppText variant="label" style={styles.length}>
+                    {formatDanceLength(template.danceLengths[index] ?? template.danceLengthSec)}
+                  </AppText>
+                }
+              />
+            );
+          })}
+        </Section>
+        <Section title="Options">
+          {Object.values(OPTION_GROUPS).map(({ title, summarizeOptions }) => (
+            <Row key={title} title={title} subtitle={summarizeOptions(template, playlists)} />
+          ))}
+        </Section>
+      </ScreenContent>
+      <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <View style={styles.actions}>
+          <TemplateActions template={template} commands={commands} isLarge />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  length: { maxWidth: "35%", textAlign: "right" },
+  footer: { alignItems: "center", borderTopWidth: 1 },
+  actions: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, padding: SPACING.md },
+});
