@@ -4,10 +4,16 @@ import { useMemo } from "react";
 import { dancesAtom } from "@/lib/dances/dance-store";
 import { libraryStatusAtom } from "@/lib/library/track-store";
 import { libraryIndexAtom } from "@/lib/rounds/library-index";
-import { assessMusic, type DanceMusic, type MusicCriteria } from "@/lib/rounds/music-availability";
+import {
+  assessMusic,
+  type DanceMusic,
+  type MusicCriteria,
+} from "@/lib/rounds/music-availability";
 
 /** Returns the live track counts, or `null` until the library has loaded. */
-export function useMusicAssessment(criteria: MusicCriteria): DanceMusic[] | null {
+export function useMusicAssessment(
+  criteria: MusicCriteria,
+): DanceMusic[] | null {
   const isLoaded = useAtomValue(libraryStatusAtom).state === "ready";
   const library = useAtomValue(libraryIndexAtom);
   const dances = useAtomValue(dancesAtom);

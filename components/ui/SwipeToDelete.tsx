@@ -1,6 +1,8 @@
 import { useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useColors } from "@/components/hooks/use-colors";
 import Icon from "@/components/ui/Icon";
@@ -15,7 +17,10 @@ type SwipeToDeleteProps = {
   children: ReactNode;
 };
 
-export default function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
+export default function SwipeToDelete({
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactNode {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   return (

@@ -6,6 +6,10 @@ import {
 } from "@/lib/dances/catalog";
 import type { RoundTemplate } from "@/lib/rounds/template";
 
+export function getDefaultName(style: DanceStyle): string {
+  return `${STYLE_NAMES[style].short} final`;
+}
+
 export function createDefaultTemplate(
   style: DanceStyle,
   identity: Pick<RoundTemplate, "id" | "createdAt">,
@@ -13,7 +17,7 @@ export function createDefaultTemplate(
   const danceIds = getStyleDanceIds(style);
   return {
     ...identity,
-    name: `${STYLE_NAMES[style].short} final`,
+    name: getDefaultName(style),
     style,
     danceIds,
     danceLengths: danceIds.map(() => null),

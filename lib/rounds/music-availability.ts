@@ -1,5 +1,6 @@
 import { atom } from "jotai/vanilla";
 
+import type { AppContext } from "@/lib/app-context";
 import {
   formatDanceName,
   type Dance,
@@ -9,7 +10,10 @@ import {
 import { dancesAtom } from "@/lib/dances/dance-store";
 import { formatCount } from "@/lib/format";
 import type { Track } from "@/lib/library/track";
-import { libraryStatusAtom } from "@/lib/library/track-store";
+import {
+  ensureLibraryLoaded,
+  libraryStatusAtom,
+} from "@/lib/library/track-store";
 import {
   createCandidateRules,
   MIN_CANDIDATE_DURATION_SEC,
@@ -53,6 +57,20 @@ export function assessMusic(
   return Array.from(new Set(criteria.danceIds), (danceId) =>
     assessDance(library, criteria, rules, dances[danceId]),
   );
+}
+
+/** Waits for the library, so that a save right after launch is checked too. */
+export async function loadDancesWithoutMusic(
+  context: AppContext,
+  criteria: MusicCriteria,
+): Promise<DanceMusic[]> {
+  const { store } = context;
+  await ensureLibraryLoaded(context);
+  return assessMusic(
+    store.get(libraryIndexAtom),
+    criteria,
+    store.get(dancesAtom),
+  ).filter(({ trackCount }) => trackCount === 0);
 }
 
 /** Cheaper than `assessMusic`, since it stops at a dance's first track. */

@@ -4,9 +4,12 @@ import type { Playlist } from "@/lib/library/playlist-store";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import { joinSummaryParts } from "@/lib/rounds/template-summary";
 
-export type OptionGroup = {
+type OptionGroup = {
   title: string;
-  summarizeOptions(template: RoundTemplate, playlists: readonly Playlist[]): string;
+  summarizeOptions(
+    template: RoundTemplate,
+    playlists: readonly Playlist[],
+  ): string;
 };
 
 export const OPTION_GROUPS = {
@@ -16,6 +19,12 @@ export const OPTION_GROUPS = {
   tracks: { title: "How tracks play", summarizeOptions: summarizeTrackOptions },
   sounds: { title: "Breaks and signals", summarizeOptions: summarizeSounds },
 } satisfies Record<string, OptionGroup>;
+
+export type OptionGroupName = keyof typeof OPTION_GROUPS;
+
+export const OPTION_GROUP_NAMES = Object.keys(
+  OPTION_GROUPS,
+) as OptionGroupName[];
 
 function summarizeHeats(template: RoundTemplate): string {
   const { heatCount, sameTrackForHeats, roundRestSec, leadInSec } = template;

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { formatDuration } from "@/lib/format";
 import type { Range } from "@/lib/rounds/template";
 
@@ -47,6 +49,18 @@ export function parseLength(text: string, rangeSec: Range): ParsedLength {
     return createFailure("The seconds after the minutes go up to 59.");
   }
   return checkRange(Number(minutes) * 60 + Number(seconds), rangeSec);
+}
+
+/** `parseLength` as a schema, for prompts. */
+export function createLengthSchema(rangeSec: Range): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const result = parseLength(text, rangeSec);
+    if (!result.isValid) {
+      context.addIssue(result.message);
+      return z.NEVER;
+    }
+    return result.lengthSec;
+  });
 }
 
 function checkRange(lengthSec: number, { min, max }: Range): ParsedLength {

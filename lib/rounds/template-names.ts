@@ -1,3 +1,5 @@
+import type { DanceStyle } from "@/lib/dances/catalog";
+import { getDefaultName } from "@/lib/rounds/default-template";
 import { TEMPLATE_LIMITS, type RoundTemplate } from "@/lib/rounds/template";
 import { createNameKey } from "@/lib/text";
 
@@ -26,6 +28,12 @@ export function createCopyName(
     templates,
     " copy",
   );
+}
+
+/** False for an empty name and for the style's default, numbered or not. */
+export function isCustomName(name: string, style: DanceStyle): boolean {
+  const baseName = name.trim().replace(/ \d{1,2}$/, "");
+  return baseName !== "" && baseName !== getDefaultName(style);
 }
 
 /** Shortens `baseName` to fit the limit, without splitting a surrogate pair. */

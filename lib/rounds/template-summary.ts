@@ -1,10 +1,7 @@
 import { differenceInCalendarDays, format, isSameYear } from "date-fns";
 
 import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
-import {
-  formatApproximateDuration,
-  formatCount,
-} from "@/lib/format";
+import { formatApproximateDuration, formatCount } from "@/lib/format";
 import { formatDanceLength } from "@/lib/rounds/dance-summary";
 import {
   buildRoundSchedule,

@@ -7,10 +7,15 @@ import StateView from "@/components/ui/StateView";
 import { libraryStatusAtom, tracksByIdAtom } from "@/lib/library/track-store";
 
 const isLibraryEmptyAtom = atom(
-  (get) => get(libraryStatusAtom).state === "ready" && get(tracksByIdAtom).size === 0,
+  (get) =>
+    get(libraryStatusAtom).state === "ready" && get(tracksByIdAtom).size === 0,
 );
 
-export default function HomeEmptyState({ onCreate }: { onCreate(): void }): ReactNode {
+export default function HomeEmptyState({
+  onCreate,
+}: {
+  onCreate(): void;
+}): ReactNode {
   const isLibraryEmpty = useAtomValue(isLibraryEmptyAtom);
   return (
     <StateView
@@ -20,7 +25,11 @@ export default function HomeEmptyState({ onCreate }: { onCreate(): void }): Reac
     >
       <Button label="Create round" onPress={onCreate} />
       {isLibraryEmpty && (
-        <Button label="Set up music" variant="text" onPress={() => router.navigate("/library")} />
+        <Button
+          label="Set up music"
+          variant="text"
+          onPress={() => router.navigate("/library")}
+        />
       )}
     </StateView>
   );

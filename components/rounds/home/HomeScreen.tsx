@@ -18,12 +18,20 @@ export default function HomeScreen(): ReactNode {
   return (
     <Screen isTab>
       <SplitView
-        detail={detailTemplate && <TemplateDetail template={detailTemplate} commands={commands} />}
+        detail={
+          detailTemplate && (
+            <TemplateDetail template={detailTemplate} commands={commands} />
+          )
+        }
       >
         <ScreenHeader title="Final Six" leading="logo">
           <IconButton symbol="add" label="New round" onPress={openNewRound} />
         </ScreenHeader>
-        {detailTemplate ? <TemplateList commands={commands} /> : <HomeEmptyState onCreate={openNewRound} />}
+        {detailTemplate ? (
+          <TemplateList commands={commands} />
+        ) : (
+          <HomeEmptyState onCreate={openNewRound} />
+        )}
       </SplitView>
       {sheets}
     </Screen>

@@ -15,7 +15,11 @@ type TemplateActionsProps = {
   isLarge?: boolean;
 };
 
-export default function TemplateActions({ template, commands, isLarge = false }: TemplateActionsProps): ReactNode {
+export default function TemplateActions({
+  template,
+  commands,
+  isLarge = false,
+}: TemplateActionsProps): ReactNode {
   return (
     <View style={styles.actions}>
       <Button

@@ -11,7 +11,10 @@ import SwipeToDelete from "@/components/ui/SwipeToDelete";
 import Touchable from "@/components/ui/Touchable";
 import { STYLE_NAMES, type DanceId } from "@/lib/dances/catalog";
 import type { RoundTemplate } from "@/lib/rounds/template";
-import { formatNoMusicWarning, summarizeTemplate } from "@/lib/rounds/template-summary";
+import {
+  formatNoMusicWarning,
+  summarizeTemplate,
+} from "@/lib/rounds/template-summary";
 import { RADIUS, SPACING } from "@/lib/theme";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
@@ -28,7 +31,13 @@ type TemplateCardProps = {
 };
 
 export default function TemplateCard({
-  template, lastUsedText, danceIdsWithoutMusic, isSelected, actions, onSelect, onDelete,
+  template,
+  lastUsedText,
+  danceIdsWithoutMusic,
+  isSelected,
+  actions,
+  onSelect,
+  onDelete,
 }: TemplateCardProps): ReactNode {
   const colors = useColors();
   return (
@@ -37,13 +46,17 @@ export default function TemplateCard({
         <Touchable
           aria-expanded={isSelected}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === "delete" && onDelete()}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "delete" && onDelete()
+          }
           onPress={onSelect}
           style={styles.content}
         >
           <View style={styles.heading}>
             <View style={styles.overline}>
-              <AppText variant="sectionLabel">{STYLE_NAMES[template.style].full}</AppText>
+              <AppText variant="sectionLabel">
+                {STYLE_NAMES[template.style].full}
+              </AppText>
               <AppText variant="secondary">{lastUsedText}</AppText>
             </View>
             <AppText variant="cardTitle">{template.name}</AppText>
@@ -51,12 +64,19 @@ export default function TemplateCard({
           <DanceTileStrip danceIds={template.danceIds} />
           <AppText variant="secondary">{summarizeTemplate(template)}</AppText>
           {danceIdsWithoutMusic.length > 0 && (
-            <Banner icon="music-note-off" text={formatNoMusicWarning(danceIdsWithoutMusic)} />
+            <Banner
+              icon="music-note-off"
+              text={formatNoMusicWarning(danceIdsWithoutMusic)}
+            />
           )}
         </Touchable>
-        <Collapsible>{actions && <View style={styles.actions}>{actions}</View>}</Collapsible>
+        <Collapsible>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </Collapsible>
       </Card>
-      {isSelected && <View style={[styles.outline, { borderColor: colors.primary }]} />}
+      {isSelected && (
+        <View style={[styles.outline, { borderColor: colors.primary }]} />
+      )}
     </SwipeToDelete>
   );
 }

@@ -1,4 +1,3 @@
-import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,32 +5,43 @@ import { useColors } from "@/components/hooks/use-colors";
 import TemplateActions from "@/components/rounds/home/TemplateActions";
 import TemplateFigures from "@/components/rounds/home/TemplateFigures";
 import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
+import OptionGroupSummary from "@/components/rounds/OptionGroupSummary";
 import { useMusicAssessment } from "@/components/rounds/use-music-assessment";
 import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
 import Row from "@/components/ui/Row";
 import ScreenContent from "@/components/ui/ScreenContent";
 import Section from "@/components/ui/Section";
-import { playlistsAtom } from "@/lib/library/playlist-store";
-import { describeDanceMusic, formatDanceLength, formatDanceNameInStyle } from "@/lib/rounds/dance-summary";
-import { OPTION_GROUPS } from "@/lib/rounds/option-summaries";
+import {
+  describeDanceMusic,
+  formatDanceLength,
+  formatDanceNameInStyle,
+} from "@/lib/rounds/dance-summary";
+import { OPTION_GROUP_NAMES } from "@/lib/rounds/option-summaries";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 
-type TemplateDetailProps = { template: RoundTemplate; commands: TemplateCommands };
+type TemplateDetailProps = {
+  template: RoundTemplate;
+  commands: TemplateCommands;
+};
 
 /** The pane beside the list in a wide layout. */
-export default function TemplateDetail({ template, commands }: TemplateDetailProps): ReactNode {
+export default function TemplateDetail({
+  template,
+  commands,
+}: TemplateDetailProps): ReactNode {
   const colors = useColors();
   const assessment = useMusicAssessment(template);
-  const playlists = useAtomValue(playlistsAtom);
   return (
     <>
       <ScreenContent key={template.id}>
         <TemplateFigures template={template} />
         <Section title="Running order">
           {template.danceIds.map((danceId, index) => {
-            const music = assessment?.find((entry) => entry.danceId === danceId);
+            const music = assessment?.find(
+              (entry) => entry.danceId === danceId,
+            );
             return (
               <Row
                 key={index}
@@ -41,7 +51,9 @@ export default function TemplateDetail({ template, commands }: TemplateDetailPro
                 leading={<DanceTile danceId={danceId} />}
                 trailing={
                   <AppText variant="label" style={styles.length}>
-                    {formatDanceLength(template.danceLengths[index] ?? template.danceLengthSec)}
+                    {formatDanceLength(
+                      template.danceLengths[index] ?? template.danceLengthSec,
+                    )}
                   </AppText>
                 }
               />
@@ -49,12 +61,17 @@ export default function TemplateDetail({ template, commands }: TemplateDetailPro
           })}
         </Section>
         <Section title="Options">
-          {Object.values(OPTION_GROUPS).map(({ title, summarizeOptions }) => (
-            <Row key={title} title={title} subtitle={summarizeOptions(template, playlists)} />
+          {OPTION_GROUP_NAMES.map((name) => (
+            <OptionGroupSummary key={name} name={name} template={template} />
           ))}
         </Section>
       </ScreenContent>
-      <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <View
+        style={[
+          styles.footer,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
         <View style={styles.actions}>
           <TemplateActions template={template} commands={commands} isLarge />
         </View>

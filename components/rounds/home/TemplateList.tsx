@@ -1,6 +1,11 @@
 import { useAtom, useAtomValue } from "jotai";
 import { useRef, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from "react-native";
 
 import { useAppContext } from "@/components/hooks/use-app-context";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
@@ -8,11 +13,19 @@ import TemplateActions from "@/components/rounds/home/TemplateActions";
 import TemplateCard from "@/components/rounds/home/TemplateCard";
 import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
 import { dancesWithoutMusicAtom } from "@/lib/rounds/music-availability";
-import { detailTemplateAtom, selectedTemplateIdAtom, sortedTemplatesAtom } from "@/lib/rounds/template-list";
+import {
+  detailTemplateAtom,
+  selectedTemplateIdAtom,
+  sortedTemplatesAtom,
+} from "@/lib/rounds/template-list";
 import { formatLastUsed } from "@/lib/rounds/template-summary";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 
-export default function TemplateList({ commands }: { commands: TemplateCommands }): ReactNode {
+export default function TemplateList({
+  commands,
+}: {
+  commands: TemplateCommands;
+}): ReactNode {
   const { services } = useAppContext();
   const templates = useAtomValue(sortedTemplatesAtom);
   const dancesWithoutMusic = useAtomValue(dancesWithoutMusicAtom);
@@ -46,13 +59,28 @@ export default function TemplateList({ commands }: { commands: TemplateCommands 
       contentContainerStyle={styles.content}
     >
       {templates.map((template) => (
-        <View key={template.id} onLayout={(event) => template.id === selectedId && revealCard(event)}>
+        <View
+          key={template.id}
+          onLayout={(event) => template.id === selectedId && revealCard(event)}
+        >
           <TemplateCard
             template={template}
-            lastUsedText={formatLastUsed(template.lastUsedAt, services.clock.getEpochMs())}
+            lastUsedText={formatLastUsed(
+              template.lastUsedAt,
+              services.clock.getEpochMs(),
+            )}
             danceIdsWithoutMusic={dancesWithoutMusic.get(template.id) ?? []}
-            isSelected={isWideLayout ? template === detailTemplate : template.id === selectedId}
-            actions={!isWideLayout && template.id === selectedId && <TemplateActions template={template} commands={commands} />}
+            isSelected={
+              isWideLayout
+                ? template === detailTemplate
+                : template.id === selectedId
+            }
+            actions={
+              !isWideLayout &&
+              template.id === selectedId && (
+                <TemplateActions template={template} commands={commands} />
+              )
+            }
             onSelect={() => setSelectedId(template.id)}
             onDelete={() => {
               setSelectedId(template.id);

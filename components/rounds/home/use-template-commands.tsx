@@ -7,7 +7,10 @@ import MenuSheet from "@/components/ui/MenuSheet";
 import { requireUnlock } from "@/lib/lock/lock-guard";
 import { startRound } from "@/lib/playback/round-controls";
 import type { RoundTemplate } from "@/lib/rounds/template";
-import { deleteTemplate, duplicateTemplate } from "@/lib/rounds/template-actions";
+import {
+  deleteTemplate,
+  duplicateTemplate,
+} from "@/lib/rounds/template-actions";
 
 type TemplateCommand = (template: RoundTemplate) => void;
 
@@ -20,10 +23,14 @@ export type TemplateCommands = {
 };
 
 /** Returns what Home can do with a template, and the sheets that this opens. */
-export function useTemplateCommands(): { commands: TemplateCommands; sheets: ReactNode } {
+export function useTemplateCommands(): {
+  commands: TemplateCommands;
+  sheets: ReactNode;
+} {
   const navigation = useNavigation();
   const [menuTemplate, setMenuTemplate] = useState<RoundTemplate | null>(null);
-  const [templateToDelete, setTemplateToDelete] = useState<RoundTemplate | null>(null);
+  const [templateToDelete, setTemplateToDelete] =
+    useState<RoundTemplate | null>(null);
 
   const start = useAction(async (context, { id }: RoundTemplate) => {
     // Home still receives taps while Playback slides in.
@@ -33,10 +40,12 @@ export function useTemplateCommands(): { commands: TemplateCommands; sheets: Rea
     }
   });
   const duplication = useAction(duplicateTemplate);
-  const deletionRequest = useAction(async (context, template: RoundTemplate) => {
-    await requireUnlock(context, "roundEditing");
-    setTemplateToDelete(template);
-  });
+  const deletionRequest = useAction(
+    async (context, template: RoundTemplate) => {
+      await requireUnlock(context, "roundEditing");
+      setTemplateToDelete(template);
+    },
+  );
   const deletion = useAction(async (context, templateId: string) => {
     setTemplateToDelete(null);
     await deleteTemplate(context, templateId);
@@ -48,8 +57,17 @@ export function useTemplateCommands(): { commands: TemplateCommands; sheets: Rea
         <MenuSheet
           title={menuTemplate.name}
           items={[
-            { label: "Duplicate", icon: "content-copy", onPress: () => duplication.run(menuTemplate.id) },
-            { label: "Delete", icon: "trash-can-outline", isDestructive: true, onPress: () => deletionRequest.run(menuTemplate) },
+            {
+              label: "Duplicate",
+              icon: "content-copy",
+              onPress: () => duplication.run(menuTemplate.id),
+            },
+            {
+              label: "Delete",
+              icon: "trash-can-outline",
+              isDestructive: true,
+              onPress: () => deletionRequest.run(menuTemplate),
+            },
           ]}
           onClose={() => setMenuTemplate(null)}
         />
@@ -70,7 +88,8 @@ export function useTemplateCommands(): { commands: TemplateCommands; sheets: Rea
   return {
     commands: {
       startTemplate: start.run,
-      editTemplate: ({ id }) => router.navigate(`/rounds/${encodeURIComponent(id)}`),
+      editTemplate: ({ id }) =>
+        router.navigate(`/rounds/${encodeURIComponent(id)}`),
       openMenu: setMenuTemplate,
       requestDeletion: deletionRequest.run,
       isStarting: start.isRunning,

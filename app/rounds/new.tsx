@@ -1,0 +1,1 @@
+export { default } from "@/components/rounds/editor/EditorScreen";
