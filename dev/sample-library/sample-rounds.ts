@@ -16,7 +16,7 @@ export function createSampleRounds(
     });
   }
 
-  const latinRound = createRound("latin", 60);
+  const latinRound = createRound("latin", 45);
   return [
     {
       ...latinRound,
@@ -29,13 +29,13 @@ export function createSampleRounds(
       signals: { danceWarnSec: 10, breakWarnSec: 5 },
     },
     {
-      ...createRound("standard", 55),
+      ...createRound("standard", 50),
       name: "Stamina, full length",
       danceLengthSec: 120,
       competitionMode: true,
     },
     {
-      ...createRound("rhythm", 50),
+      ...createRound("rhythm", 55),
       name: "Rhythm, two heats",
       danceLengthSec: 90,
       heatCount: 2,
@@ -43,7 +43,7 @@ export function createSampleRounds(
       announceDances: true,
     },
     {
-      ...createRound("smooth", 45),
+      ...createRound("smooth", 60),
       name: "Smooth warm-up",
       danceLengthSec: 75,
       breakLengthSec: 30,
