@@ -23,6 +23,7 @@ it.each([
   ["createPlaylist", ["Finals"]],
   ["renamePlaylist", ["p", "Finals"]],
   ["addTracksToPlaylist", ["p", ["b"]]],
+  ["setPlaylistTracks", ["p", ["b"]]],
   ["removeTracksFromPlaylist", ["p", ["a"]]],
   ["deletePlaylist", ["p"]],
 ])("refuses %s without the code", async (actionName, args) => {

@@ -85,6 +85,17 @@ export function addTracksToPlaylist(
   }));
 }
 
+export function setPlaylistTracks(
+  context: AppContext,
+  playlistId: string,
+  trackIds: readonly string[],
+): Promise<void> {
+  return updatePlaylist(context, playlistId, (playlist) => ({
+    ...playlist,
+    trackIds: selectStoredTrackIds(context.store, trackIds),
+  }));
+}
+
 export function removeTracksFromPlaylist(
   context: AppContext,
   playlistId: string,

@@ -1,9 +1,9 @@
 import { atom } from "jotai/vanilla";
-import { z, type ZodType } from "zod";
+import type { ZodType } from "zod";
 
 import { DANCE_IDS, DEFAULT_DANCES, type DanceId } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
-import { parseTypedTempo } from "@/lib/library/typed-tempo";
+import { createTypedTempoSchema } from "@/lib/library/typed-tempo";
 
 /** The dances whose target tempo differs from the default. */
 export const editedDanceIdsAtom = atom<readonly DanceId[]>((get) =>
@@ -16,12 +16,7 @@ export const editedDanceIdsAtom = atom<readonly DanceId[]>((get) =>
 export function createTargetTempoSchema(
   danceId: DanceId,
 ): ZodType<number, string> {
-  return z.string().transform((text, refinement) => {
-    const tempo = parseTypedTempo(text, DEFAULT_DANCES[danceId]);
-    if (!tempo.isValid) {
-      refinement.addIssue(tempo.message);
-      return z.NEVER;
-    }
-    return tempo.bpmIfBars ?? tempo.bpm;
-  });
+  return createTypedTempoSchema(DEFAULT_DANCES[danceId]).transform(
+    ({ bpm, bpmIfBars }) => bpmIfBars ?? bpm,
+  );
 }
