@@ -1,0 +1,192 @@
+/** The transitions that choose, load and replace tracks within a phase. */
+import type { Track } from "@/lib/library/track";
+import { fitPhaseToCue } from "@/lib/playback/session/dance-length";
+import type { SessionPhase } from "@/lib/playback/session/plan";
+import {
+  findNextDancePhase,
+  getPhase,
+  type Cue,
+  type SessionState,
+} from "@/lib/playback/session/state";
+import {
+  chooseTrack,
+  computeBaseRate,
+  computeStartSec,
+} from "@/lib/playback/session/track-choice";
+
+export function getPoolTracks(
+  state: SessionState,
+  { poolId }: SessionPhase,
+): readonly Track[] {
+  return state.tracksByPoolId[poolId] ?? [];
+}
+
+function getPlayedIds(
+  state: SessionState,
+  { poolId }: SessionPhase,
+): readonly string[] {
+  return state.playedIdsByPoolId[poolId] ?? [];
+}
+
+/** Starts a phase with `preloadedCue`, or else with a track chosen now. */
+export function playOpeningTrack(
+  state: SessionState,
+  preloadedCue: Cue | null,
+): SessionState {
+  return preloadedCue
+    ? activateCue(state, preloadedCue)
+    : playTrack(state, chooseOpeningTrack(state, getPhase(state)));
+}
+
+export function playAnotherTrack(state: SessionState): SessionState {
+  return playTrack(state, choosePoolTrack(state, getPhase(state)));
+}
+
+/** Waits for the current load, so that the two do not compete. */
+export function preloadNextDance(state: SessionState): SessionState {
+  if (state.nextCue !== null || state.cue?.isLoaded === false) {
+    return state;
+  }
+  const phase = findNextDancePhase(state);
+  const track = phase && chooseOpeningTrack(state, phase);
+  if (!phase || !track) {
+    return state;
+  }
+  const nextCue = createCue(state, phase, track);
+  return { ...state, nextCue, cueCount: nextCue.id };
+}
+
+/** Loads the current track into a new player, from its start by default. */
+export function reloadCue(
+  state: SessionState,
+  track: Track,
+  positionSec?: number,
+): SessionState {
+  const cue = createCue(state, getPhase(state), track);
+  return {
+    ...state,
+    cue: { ...cue, positionSec: positionSec ?? cue.positionSec },
+    cueCount: cue.id,
+  };
+}
+
+/** Starts the countdown and the log item once the current cue can sound. */
+export function beginDanceMusic(state: SessionState): SessionState {
+  if (getPhase(state).kind !== "dance") {
+    return state;
+  }
+  const track = state.cue?.track ?? null;
+  const openPlay = state.openPlay ?? {
+    phaseIndex: state.phaseIndex,
+    track,
+    playedMs: 0,
+    outcome: track ? "played" : "noMusic",
+  };
+  return fitPhaseToCue({ ...state, openPlay, isAwaitingMusic: false });
+}
+
+export function closePlay(
+  state: SessionState,
+  outcome: "played" | "skipped",
+): SessionState {
+  const { closedPlays, openPlay } = state;
+  if (openPlay === null) {
+    return state;
+  }
+  const play = openPlay.track ? { ...openPlay, outcome } : openPlay;
+  return { ...state, closedPlays: [...closedPlays, play], openPlay: null };
+}
+
+/** Removes an unplayable track from the session, and replaces it if current. */
+export function discardTrack(
+  state: SessionState,
+  trackId: string,
+): SessionState {
+  const { cue, nextCue } = state;
+  const discardedState = {
+    ...state,
+    failedTrackIds: [...state.failedTrackIds, trackId],
+    tracksByPoolId: filterLists(
+      state.tracksByPoolId,
+      ({ id }) => id !== trackId,
+    ),
+    playedIdsByPoolId: filterLists(
+      state.playedIdsByPoolId,
+      (id) => id !== trackId,
+    ),
+    nextCue: nextCue?.track.id === trackId ? null : nextCue,
+  };
+  return cue?.track.id === trackId
+    ? playAnotherTrack(closePlay(discardedState, "played"))
+    : discardedState;
+}
+
+function filterLists<Item>(
+  lists: Readonly<Record<string, readonly Item[]>>,
+  isKept: (item: Item) => boolean,
+): Record<string, Item[]> {
+  return Object.fromEntries(
+    Object.entries(lists).map(([key, items]) => [key, items.filter(isKept)]),
+  );
+}
+
+function chooseOpeningTrack(
+  state: SessionState,
+  phase: SessionPhase,
+): Track | null {
+  const latestId = getPlayedIds(state, phase).at(-1);
+  const repeatedTrack = phase.repeatsTrack
+    ? getPoolTracks(state, phase).find(({ id }) => id === latestId)
+    : null;
+  return repeatedTrack ?? choosePoolTrack(state, phase);
+}
+
+function choosePoolTrack(
+  state: SessionState,
+  phase: SessionPhase,
+): Track | null {
+  return chooseTrack({
+    plan: state.plan,
+    phase,
+    tracks: getPoolTracks(state, phase),
+    playedIds: getPlayedIds(state, phase),
+    randomFraction: state.randomFraction,
+  });
+}
+
+function createCue(
+  state: SessionState,
+  phase: SessionPhase,
+  track: Track,
+): Cue {
+  return {
+    id: state.cueCount + 1,
+    track,
+    baseRate: computeBaseRate(state.plan, phase, track),
+    positionSec: computeStartSec(state.plan, phase, track),
+    isLoaded: false,
+    requestedAtMs: state.nowMs,
+  };
+}
+
+function playTrack(state: SessionState, track: Track | null): SessionState {
+  if (track === null) {
+    return beginDanceMusic({ ...state, cue: null });
+  }
+  // The next dance loses a track that plays now, unless it is meant to repeat.
+  const isNextCueTaken =
+    state.nextCue?.track === track && !findNextDancePhase(state)?.repeatsTrack;
+  const nextCue = isNextCueTaken ? null : state.nextCue;
+  const cue = createCue(state, getPhase(state), track);
+  return activateCue({ ...state, nextCue, cueCount: cue.id }, cue);
+}
+
+function activateCue(state: SessionState, cue: Cue): SessionState {
+  const phase = getPhase(state);
+  const playedIdsByPoolId = {
+    ...state.playedIdsByPoolId,
+    [phase.poolId]: [...getPlayedIds(state, phase), cue.track.id],
+  };
+  const activeState = { ...state, cue, playedIdsByPoolId };
+  return cue.isLoaded ? beginDanceMusic(activeState) : activeState;
+}

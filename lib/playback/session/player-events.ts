@@ -1,0 +1,61 @@
+/** The transitions that players cause. Events of a replaced cue are ignored. */
+import {
+  beginDanceMusic,
+  closePlay,
+  discardTrack,
+  playAnotherTrack,
+  reloadCue,
+} from "@/lib/playback/session/cues";
+import { enterPhase } from "@/lib/playback/session/phases";
+import {
+  getPhase,
+  getRemainingMs,
+  isPlaying,
+  type SessionState,
+} from "@/lib/playback/session/state";
+
+const MIN_CHAINED_DURATION_MS = 3000;
+
+export function handleCueLoaded(
+  state: SessionState,
+  cueId: number,
+): SessionState {
+  const { cue, nextCue } = state;
+  if (cue?.id === cueId) {
+    return beginDanceMusic({ ...state, cue: { ...cue, isLoaded: true } });
+  }
+  return nextCue?.id === cueId
+    ? { ...state, nextCue: { ...nextCue, isLoaded: true } }
+    : state;
+}
+
+export function handleCueFinished(
+  state: SessionState,
+  cueId: number,
+): SessionState {
+  if (state.cue?.id !== cueId || !state.cue.isLoaded) {
+    return state;
+  }
+  const { kind, lengthMode } = getPhase(state);
+  if (lengthMode !== "fixed") {
+    return enterPhase(state, state.phaseIndex + 1);
+  }
+  const silentState = { ...closePlay(state, "played"), cue: null };
+  return kind === "dance" && getRemainingMs(state) >= MIN_CHAINED_DURATION_MS
+    ? playAnotherTrack(silentState)
+    : silentState;
+}
+
+/** An error in mid-play pauses. A player cannot recover, so it is replaced. */
+export function handleCueFailed(
+  state: SessionState,
+  cueId: number,
+): SessionState {
+  const { cue, nextCue } = state;
+  if (cue?.id === cueId && cue.isLoaded && isPlaying(state)) {
+    const reloadedState = reloadCue(state, cue.track, cue.positionSec);
+    return { ...reloadedState, pauseReason: "playerError" };
+  }
+  const failedCue = [cue, nextCue].find((candidate) => candidate?.id === cueId);
+  return failedCue ? discardTrack(state, failedCue.track.id) : state;
+}
