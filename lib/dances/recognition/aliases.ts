@@ -34,9 +34,9 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
   },
   VW: {
     names: `viennese waltz, viennese walz, vienese waltz, vienna waltz, vien waltz,
-      v waltz, waltz viennese, wiener walzer, wiener waltz, wr walzer, w walzer,
+      v waltz, waltz viennese, wiener walzer, wiener waltz, wien walzer, wr walzer, w walzer,
       valse viennoise, valse rapide, valzer viennese, vals vienés, weense wals,
-      valčík, vídeňský valčík, walc wiedeński, венский вальс,
+      valčík, vídeňský valčík, walc wiedeński, венский вальс, вен вальс, в вальс,
       维也纳华尔兹, 維也納華爾茲, 维也纳华尔滋, 維也納華爾滋, 快三, 快三步,
       ウィンナワルツ, ウインナワルツ, ウィンナーワルツ, ウインナーワルツ,
       ヴェニーズワルツ, ベニーズワルツ, ヴィエニーズワルツ, ヴィニーズワルツ`,
@@ -68,7 +68,7 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
     codes: "CC, CH, CCC",
   },
   R: {
-    names: "rumba, rhumba, румба, 伦巴, 倫巴, ルンバ",
+    names: "rumba, rhumba, rumba bolero, румба, 伦巴, 倫巴, ルンバ",
     codes: "RB, RU",
   },
   PD: {
@@ -94,7 +94,7 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
     names: `salsa, merengue, bachata, kizomba, zouk, cumbia, forró, hustle, disco fox,
       west coast swing, wc swing, w c swing, swing west coast, lindy hop, balboa,
       boogie woogie, charleston, jitterbug, modern jive, peabody, polka, mazurka,
-      two step, night club two step, line dance, milonga, argentine tango,
+      two step, 2 step, night club two step, line dance, milonga, argentine tango,
       argentinian tango, tango argentine, tango argentino, tango argentin,
       argentinischer tango, argentijnse tango, argentinské tango, tango argentyńskie,
       tango vals, сальса, меренге, бачата, хастл, полька, аргентинское танго,

@@ -16,7 +16,7 @@ export type TrackDescription = Pick<
 
 export type ParsedText = { fields: Field[]; mentions: Mention[] };
 
-/** Each text of a track that can name a dance. */
+/** Everything about a track that can tell its dance. */
 export type Evidence = {
   fileName: ParsedText;
   title: ParsedText;
@@ -25,6 +25,7 @@ export type Evidence = {
   genre: ParsedText;
   /** The nearest directory comes first. */
   directories: ParsedText[];
+  taggedTempo: number | null;
 };
 
 function createTextKey(text: string): string {
@@ -42,7 +43,9 @@ function parseText(text: string): ParsedText {
 function parseLabel(text: string): ParsedText {
   const terms = parseTerms(splitTokens(text));
   const isOneAlias = terms.filter(({ kind }) => kind !== "number").length === 1;
-  const fields = isOneAlias ? [terms] : parseFields(text);
+  const fields = isOneAlias
+    ? [{ terms, isBracketed: false }]
+    : parseFields(text);
   return { fields, mentions: findMentions(fields) };
 }
 
@@ -68,5 +71,6 @@ export function collectEvidence(track: TrackDescription): Evidence {
       // A directory named after the artist says nothing about the dance.
       .filter((name) => artistKey === "" || createTextKey(name) !== artistKey)
       .map(parseLabel),
+    taggedTempo: track.taggedTempo,
   };
 }

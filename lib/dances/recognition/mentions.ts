@@ -8,23 +8,26 @@ import type { AliasTarget } from "@/lib/dances/recognition/aliases";
 import {
   findTempoAfter,
   interpretTempoMarker,
-  isDescriptiveField,
+  findTempoBefore,
   type TempoMarker,
 } from "@/lib/dances/recognition/stated-tempo";
-import type {
-  DanceTerm,
-  Field,
-  StyleWord,
-  Term,
+import {
+  isDescriptive,
+  type DanceTerm,
+  type Field,
+  type StyleWord,
+  type Term,
 } from "@/lib/dances/recognition/terms";
 
 export type Mention = DanceTerm & {
-  /** A tempo that suits the dance follows it: "Rumba 25". */
+  /** A tempo that suits the dance stands beside it: "Rumba 25". */
   hasTempo: boolean;
   /** Its field holds no unrelated word: "(Rumba)", "- Rumba Remix". */
   fillsField: boolean;
-  /** No unrelated word precedes it, or none follows it, in the whole text. */
-  isAtEdge: boolean;
+  /** No unrelated word precedes it in the whole text. */
+  isAtStart: boolean;
+  /** No unrelated word follows it in the whole text. */
+  isAtEnd: boolean;
   /** The style word beside it, if any. */
   style: StyleWord | null;
 };
@@ -60,10 +63,10 @@ function getStyle(term: Term | undefined): StyleWord | null {
 }
 
 /** Returns the style of a field that says nothing else: "02 American Style". */
-export function findFieldStyle(field: Field = []): StyleWord | null {
-  return field.some(({ kind }) => kind === "word" || kind === "dance")
+export function findFieldStyle(terms: Term[]): StyleWord | null {
+  return terms.some(({ kind }) => kind === "word" || kind === "dance")
     ? null
-    : getStyle(field.find(({ kind }) => kind === "style"));
+    : getStyle(terms.find(({ kind }) => kind === "style"));
 }
 
 /**
@@ -74,7 +77,7 @@ function findNeighborStyle(
   field: Field | undefined,
   target: AliasTarget,
 ): StyleWord | null {
-  const style = findFieldStyle(field);
+  const style = findFieldStyle(field?.terms ?? []);
   const isMismatch =
     (style === "smooth" || style === "rhythm") &&
     !DANCES.some((dance) => dance.code === target && dance.style === style);
@@ -87,42 +90,46 @@ function findStyleBeside(
   termIndex: number,
   target: AliasTarget,
 ): StyleWord | null {
-  const field = fields[fieldIndex] ?? [];
+  const terms = fields[fieldIndex]?.terms ?? [];
   const previousIndex =
-    field[termIndex - 1]?.kind === "filler" ? termIndex - 2 : termIndex - 1;
+    terms[termIndex - 1]?.kind === "filler" ? termIndex - 2 : termIndex - 1;
   return (
-    getStyle(field[previousIndex]) ??
-    getStyle(field[termIndex + 1]) ??
+    getStyle(terms[previousIndex]) ??
+    getStyle(terms[termIndex + 1]) ??
     findNeighborStyle(fields[fieldIndex + 1], target) ??
     findNeighborStyle(fields[fieldIndex - 1], target)
   );
 }
 
-function countDances(field: Field): number {
+function countDances(terms: Term[]): number {
   return new Set(
-    field.flatMap((term) => (term.kind === "dance" ? [term.target] : [])),
+    terms.flatMap((term) => (term.kind === "dance" ? [term.target] : [])),
   ).size;
 }
 
 export function findMentions(fields: Field[]): Mention[] {
   const mentions: Mention[] = [];
-  const wordCount = fields.flat().filter(({ kind }) => kind === "word").length;
+  const wordCount = fields
+    .flatMap(({ terms }) => terms)
+    .filter(({ kind }) => kind === "word").length;
   let precedingWordCount = 0;
-  fields.forEach((field, fieldIndex) => {
-    const fillsField = isDescriptiveField(field) && countDances(field) === 1;
-    field.forEach((term, termIndex) => {
+  fields.forEach(({ terms }, fieldIndex) => {
+    const fillsField = isDescriptive(terms) && countDances(terms) === 1;
+    terms.forEach((term, termIndex) => {
       if (term.kind === "word") {
         precedingWordCount++;
       } else if (term.kind === "dance") {
-        const tempo = findTempoAfter(fields, fieldIndex, termIndex);
+        const tempo =
+          findTempoAfter(fields, fieldIndex, termIndex) ??
+          findTempoBefore(terms, termIndex);
         const target = resolveTarget(term, tempo);
         mentions.push({
           ...term,
           target,
           hasTempo: suitsDance(tempo, target),
           fillsField,
-          isAtEdge:
-            precedingWordCount === 0 || precedingWordCount === wordCount,
+          isAtStart: precedingWordCount === 0,
+          isAtEnd: precedingWordCount === wordCount,
           style: findStyleBeside(fields, fieldIndex, termIndex, target),
         });
       }

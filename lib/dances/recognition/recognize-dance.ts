@@ -1,8 +1,3 @@
-import {
-  isAmericanStyle,
-  type DanceCode,
-  type DanceId,
-} from "@/lib/dances/catalog";
 import type { AliasTarget } from "@/lib/dances/recognition/aliases";
 import {
   collectEvidence,
@@ -10,23 +5,13 @@ import {
   type ParsedText,
   type TrackDescription,
 } from "@/lib/dances/recognition/evidence";
-import {
-  findFieldStyle,
-  getFamilyDances,
-  type Mention,
-} from "@/lib/dances/recognition/mentions";
-import {
-  findTempoMarkers,
-  selectStatedBpm,
-  type TempoTarget,
-} from "@/lib/dances/recognition/stated-tempo";
+import type { Mention } from "@/lib/dances/recognition/mentions";
+import { selectDanceId } from "@/lib/dances/recognition/select-style";
+import { isDescriptive } from "@/lib/dances/recognition/terms";
 import type { Track } from "@/lib/library/track";
 
 export type RecognizedDance = Pick<Track, "danceId" | "needsDanceReview">;
 
-const MAX_INTERNATIONAL_RUMBA_BPM = 112;
-/** Lies between the two Rumbas, so that a tempo of either one fits it. */
-const ANY_RUMBA: TempoTarget = { beatsPerBar: 4, targetBpm: 116 };
 const VOWEL_PATTERN = /[aeiou]/;
 
 /** Returns the dance that all of `mentions` name, or `null` if they differ. */
@@ -35,36 +20,49 @@ function findSoleTarget(mentions: Mention[]): AliasTarget | null {
   return mentions.every((other) => other.target === target) ? target : null;
 }
 
-/** In "01 - Mambo" the dance word is the song's title and not a marker. */
-function isOnlyDanceName({ fields, mentions }: ParsedText): boolean {
-  return (
-    mentions.length === 1 &&
-    mentions[0]?.form !== "code" &&
-    fields.every((field) => field.every(({ kind }) => kind !== "word"))
+/** Returns "mambo" for "01 Mambo (Live)", where the dance word is the song's title. */
+function findSongTitleKey({ fields }: ParsedText): string | null {
+  const terms = fields.flatMap((field) =>
+    field.isBracketed ? [] : field.terms,
   );
+  const [dance, ...otherDances] = terms.filter((term) => term.kind === "dance");
+  return dance &&
+    dance.form !== "code" &&
+    otherDances.length === 0 &&
+    isDescriptive(terms)
+    ? dance.key
+    : null;
+}
+
+/** A leading short form may be the artist: "Fox - Only You". */
+function isMarker({ fillsField, form, isAtStart }: Mention): boolean {
+  return fillsField && !(form === "shortForm" && isAtStart);
 }
 
 /** Prefers a marker with a tempo, then the last one: "Tango - Sway (Rumba)". */
 function findMarkedTarget({ fileName, title }: Evidence): AliasTarget | null {
-  const markerWithTempo = [...title.mentions, ...fileName.mentions].findLast(
-    ({ hasTempo }) => hasTempo,
-  );
-  const songTitles = [fileName, title].filter(isOnlyDanceName);
-  const marker = [...title.mentions, ...fileName.mentions].findLast(
-    ({ fillsField, key }) =>
-      fillsField &&
-      !songTitles.some(({ mentions }) => mentions[0]?.key === key),
-  );
-  return (markerWithTempo ?? marker)?.target ?? null;
+  const mentions = [...title.mentions, ...fileName.mentions];
+  const songTitleKeys = [fileName, title].map(findSongTitleKey);
+  const marker =
+    mentions.findLast(({ hasTempo }) => hasTempo) ??
+    mentions.findLast(
+      (mention) => isMarker(mention) && !songTitleKeys.includes(mention.key),
+    );
+  return marker?.target ?? null;
 }
 
-function findLabelTarget({ mentions }: ParsedText): AliasTarget | null {
-  return findSoleTarget(
-    mentions.filter(
-      ({ form, fillsField, hasTempo }) =>
-        form === "name" || fillsField || hasTempo,
-    ),
-  );
+/** A code without a vowel cannot be an ordinary word: "QS Little Talks". */
+function isDanceWord({
+  form,
+  key,
+  fillsField,
+  hasTempo,
+  isAtStart,
+  isAtEnd,
+}: Mention): boolean {
+  const isEvidentCode =
+    form === "code" && (isAtStart || isAtEnd) && !VOWEL_PATTERN.test(key);
+  return form === "name" || fillsField || hasTempo || isEvidentCode;
 }
 
 function findAlbumTarget({ mentions }: ParsedText): AliasTarget | null {
@@ -76,20 +74,19 @@ function findLabeledTarget(evidence: Evidence): AliasTarget | null {
   return (
     findMarkedTarget(evidence) ??
     [evidence.genre, ...evidence.directories]
-      .map(findLabelTarget)
+      .map(({ mentions }) => findSoleTarget(mentions.filter(isDanceWord)))
       .find((target) => target !== null) ??
     findAlbumTarget(evidence.album)
   );
 }
 
-/** A code without a vowel cannot be a word of the title: "QS Little Talks". */
-function isBareWord({ target, form, key, isAtEdge }: Mention): boolean {
-  const isBareCode = form === "code" && isAtEdge && !VOWEL_PATTERN.test(key);
-  return target !== "other" && (form === "name" || isBareCode);
-}
-
-function findBareTarget(evidence: Evidence): AliasTarget | null {
-  const { title, fileName, artist } = evidence;
+function findBareTarget({
+  title,
+  fileName,
+  artist,
+}: Evidence): AliasTarget | null {
+  const isBareWord = (mention: Mention): boolean =>
+    mention.target !== "other" && isDanceWord(mention);
   const fileNameMentions = fileName.mentions.filter(
     ({ key }) => !artist.mentions.some((other) => other.key === key),
   );
@@ -97,44 +94,6 @@ function findBareTarget(evidence: Evidence): AliasTarget | null {
     findSoleTarget(title.mentions.filter(isBareWord)) ??
     findSoleTarget(fileNameMentions.filter(isBareWord))
   );
-}
-
-/** The style beside the dance's name wins over that of a genre or directory. */
-function hasAmericanStyleWord(evidence: Evidence, code: DanceCode): boolean {
-  const { fileName, title, genre, directories, album } = evidence;
-  const labels = [genre, ...directories];
-  const style = [
-    ...[fileName, title, ...labels, album]
-      .flatMap(({ mentions }) => mentions)
-      .map((mention) => (mention.target === code ? mention.style : null)),
-    ...labels.map(({ fields }) => findFieldStyle(fields.flat())),
-  ].filter((word) => word !== null);
-  return style.length > 0 && style[0] !== "international";
-}
-
-function isAmericanDance(
-  evidence: Evidence,
-  code: DanceCode,
-  taggedTempo: number | null,
-): boolean {
-  if (code === "R") {
-    const markers = [evidence.fileName, evidence.title].flatMap(({ fields }) =>
-      findTempoMarkers(fields),
-    );
-    const statedBpm = selectStatedBpm(markers, taggedTempo, ANY_RUMBA);
-    if (statedBpm !== null) {
-      return statedBpm > MAX_INTERNATIONAL_RUMBA_BPM;
-    }
-  }
-  return hasAmericanStyleWord(evidence, code);
-}
-
-function selectDanceId(code: DanceCode, isAmerican: boolean): DanceId | null {
-  const dances = getFamilyDances(code);
-  const dance =
-    dances.find(({ style }) => isAmericanStyle(style) === isAmerican) ??
-    dances[0];
-  return dance?.id ?? null;
 }
 
 /**
@@ -148,9 +107,8 @@ export function recognizeDance(track: TrackDescription): RecognizedDance {
   if (target === null || target === "other") {
     return { danceId: null, needsDanceReview: false };
   }
-  const isAmerican = isAmericanDance(evidence, target, track.taggedTempo);
   return {
-    danceId: selectDanceId(target, isAmerican),
+    danceId: selectDanceId(evidence, target),
     needsDanceReview: labeledTarget === null,
   };
 }

@@ -1,6 +1,10 @@
 /** Interprets the tempi that names and BPM tags state. */
 import type { Dance } from "@/lib/dances/catalog";
-import type { Field } from "@/lib/dances/recognition/terms";
+import {
+  isDescriptive,
+  type Field,
+  type Term,
+} from "@/lib/dances/recognition/terms";
 
 export type TempoTarget = Pick<Dance, "beatsPerBar" | "targetBpm">;
 
@@ -51,10 +55,6 @@ export function interpretTempoMarker(
   );
 }
 
-export function isDescriptiveField(field: Field): boolean {
-  return field.every((term) => term.kind !== "word");
-}
-
 /**
  * Returns the number that follows the term at `termIndex`, in the same field
  * ("Rumba BPM 25") or as the next one ("Rumba - 25").
@@ -64,10 +64,10 @@ export function findTempoAfter(
   fieldIndex: number,
   termIndex: number,
 ): TempoMarker | null {
-  const nextField = fields[fieldIndex + 1] ?? [];
+  const nextTerms = fields[fieldIndex + 1]?.terms ?? [];
   const terms = [
-    ...(fields[fieldIndex] ?? []).slice(termIndex + 1, termIndex + 5),
-    ...(isDescriptiveField(nextField) ? nextField : []),
+    ...(fields[fieldIndex]?.terms ?? []).slice(termIndex + 1),
+    ...(isDescriptive(nextTerms) ? nextTerms : []),
   ];
   for (const [index, term] of terms.entries()) {
     if (term.kind === "number") {
@@ -80,7 +80,7 @@ export function findTempoAfter(
   return null;
 }
 
-function hasUnitAt(terms: Field, numberIndex: number): boolean {
+function hasUnitAt(terms: Term[], numberIndex: number): boolean {
   return (
     terms[numberIndex + 1]?.kind === "unit" ||
     (terms[numberIndex - 1]?.kind === "unit" &&
@@ -88,21 +88,40 @@ function hasUnitAt(terms: Field, numberIndex: number): boolean {
   );
 }
 
-/** Returns the numbers that have a unit, then those that follow a dance. */
+/** Returns the number with a unit that precedes the term: "25 BPM Rumba". */
+export function findTempoBefore(
+  terms: Term[],
+  termIndex: number,
+): TempoMarker | null {
+  const term = terms[termIndex - 2];
+  return term?.kind === "number" && terms[termIndex - 1]?.kind === "unit"
+    ? { value: term.value, hasUnit: true }
+    : null;
+}
+
+/**
+ * Returns the numbers that have a unit, then those that follow a dance or stand
+ * in brackets. Any other number is part of the title or counts the track.
+ */
 export function findTempoMarkers(fields: Field[]): TempoMarker[] {
-  const markersWithUnit: TempoMarker[] = [];
-  const markersAfterDance: TempoMarker[] = [];
-  fields.forEach((field, fieldIndex) =>
-    field.forEach((term, termIndex) => {
-      if (term.kind === "number" && hasUnitAt(field, termIndex)) {
-        markersWithUnit.push({ value: term.value, hasUnit: true });
+  const markers: TempoMarker[] = [];
+  fields.forEach(({ terms, isBracketed }, fieldIndex) =>
+    terms.forEach((term, termIndex) => {
+      if (term.kind === "number") {
+        const hasUnit = hasUnitAt(terms, termIndex);
+        if (hasUnit || (isBracketed && isDescriptive(terms))) {
+          markers.push({ value: term.value, hasUnit });
+        }
       } else if (term.kind === "dance") {
         const marker = findTempoAfter(fields, fieldIndex, termIndex);
-        markersAfterDance.push(...(marker ? [marker] : []));
+        markers.push(...(marker ? [marker] : []));
       }
     }),
   );
-  return [...markersWithUnit, ...markersAfterDance];
+  return [
+    ...markers.filter(({ hasUnit }) => hasUnit),
+    ...markers.filter(({ hasUnit }) => !hasUnit),
+  ];
 }
 
 /** Returns the first of `markers`, or else `taggedTempo`, that fits `target`. */

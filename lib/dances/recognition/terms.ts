@@ -25,7 +25,7 @@ export type Term =
   | { kind: "unit" | "filler" | "word" };
 
 /** The terms between two delimiters, such as brackets or " - ". */
-export type Field = Term[];
+export type Field = { terms: Term[]; isBracketed: boolean };
 
 type Lexicon = {
   termsByKey: Map<string, Term>;
@@ -105,7 +105,7 @@ function parseUnlistedToken(token: string): Term[] {
   return style && dance?.kind === "dance" ? [style, dance] : [UNKNOWN_WORD];
 }
 
-export function parseTerms(tokens: string[]): Field {
+export function parseTerms(tokens: string[]): Term[] {
   const terms: Term[] = [];
   let index = 0;
   while (index < tokens.length) {
@@ -121,5 +121,13 @@ export function parseTerms(tokens: string[]): Field {
 }
 
 export function parseFields(text: string): Field[] {
-  return splitFields(text).map(parseTerms);
+  return splitFields(text).map(({ tokens, isBracketed }) => ({
+    terms: parseTerms(tokens),
+    isBracketed,
+  }));
+}
+
+/** Tells whether `terms` only describe a dance and hold no word of a title. */
+export function isDescriptive(terms: Term[]): boolean {
+  return terms.every(({ kind }) => kind !== "word");
 }

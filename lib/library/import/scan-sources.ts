@@ -1,5 +1,5 @@
 import { UserFacingError } from "@/lib/errors";
-import { getExtension } from "@/lib/file-name";
+import { getExtension, getFileStem } from "@/lib/file-name";
 import { formatInteger } from "@/lib/format";
 import {
   MAX_DIRECTORY_DEPTH,
@@ -31,14 +31,19 @@ function isSkipped({ kind, name }: SourceEntry): boolean {
   );
 }
 
-/** Sorts by name, so that the same copy of a duplicate wins on every system. */
+/** Sorts by stem, so that "Sway" is imported and "Sway (1)" is its duplicate. */
 async function listImportableEntries(
   directory: SourceDirectory,
 ): Promise<SourceEntry[]> {
   const entries = await directory.listEntries();
   return entries
     .filter((entry) => !isSkipped(entry))
-    .sort((first, second) => (first.name < second.name ? -1 : 1));
+    .map((entry) => ({ entry, stem: getFileStem(entry.name) }))
+    .sort(
+      (first, second) =>
+        Number(first.stem > second.stem) - Number(first.stem < second.stem),
+    )
+    .map(({ entry }) => entry);
 }
 
 /** Lists the files of `sources` and of their subdirectories, without reading any. */
