@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import TrackScreen from "@/components/library/TrackScreen";
+
+export default function TrackRoute(): ReactNode {
+  const { trackId } = useLocalSearchParams<{ trackId: string }>();
+  return <TrackScreen trackId={trackId} />;
+}

@@ -1,0 +1,107 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAction } from "@/components/hooks/use-action";
+import { useAppContext } from "@/components/hooks/use-app-context";
+import DanceGrid from "@/components/library/DanceGrid";
+import PreviewCard from "@/components/library/PreviewCard";
+import AppText from "@/components/ui/AppText";
+import Banner from "@/components/ui/Banner";
+import Button from "@/components/ui/Button";
+import Card from "@/components/ui/Card";
+import IconButton from "@/components/ui/IconButton";
+import ProgressBar from "@/components/ui/ProgressBar";
+import ScreenContent from "@/components/ui/ScreenContent";
+import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
+import { formatInteger } from "@/lib/format";
+import type { Track } from "@/lib/library/track";
+import { assignDance } from "@/lib/library/track-edits";
+import { playPreview } from "@/lib/playback/preview-player";
+import { SPACING } from "@/lib/theme";
+
+/** The preview starts after the intro, where the rhythm can be heard. */
+const PREVIEW_START_FRACTION = 0.2;
+/** The second tap of a double tap would otherwise assign the next track. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+type AssignStepProps = {
+  track: Track;
+  index: number;
+  stepCount: number;
+  onIndexChange(index: number): void;
+};
+
+export default function AssignStep({
+  track,
+  index,
+  stepCount,
+  onIndexChange,
+}: AssignStepProps): ReactNode {
+  const { clock } = useAppContext().services;
+  const [mountTimeMs] = useState(() => clock.getMonotonicMs());
+  const assign = useAction(async (context, danceId: DanceId | null) => {
+    if (clock.getMonotonicMs() - mountTimeMs >= DOUBLE_TAP_INTERVAL_MS) {
+      await assignDance(context, [track.id], danceId);
+      onIndexChange(index + 1);
+    }
+  });
+  const play = useAction((context) =>
+    playPreview(context, track.id, track.durationSec * PREVIEW_START_FRACTION),
+  );
+  const startPreview = useEffectEvent(() => {
+    if (!track.isMissing) {
+      play.run();
+    }
+  });
+  useEffect(() => startPreview(), []);
+
+  return (
+    <ScreenContent>
+      <View style={styles.progressRow}>
+        <IconButton
+          icon="skip-previous"
+          label="Previous track"
+          isDisabled={index === 0}
+          onPress={() => onIndexChange(index - 1)}
+        />
+        <View style={styles.progress}>
+          <AppText variant="label" color="textMuted" aria-live="polite">
+            Track {formatInteger(index + 1)} of {formatInteger(stepCount)}
+          </AppText>
+          <ProgressBar label="Tracks sorted" fraction={index / stepCount} />
+        </View>
+        <Button
+          label="Skip"
+          icon="skip-next"
+          variant="outlined"
+          onPress={() => onIndexChange(index + 1)}
+        />
+      </View>
+      <PreviewCard track={track} />
+      {track.needsDanceReview && track.danceId && (
+        <Banner
+          icon="help-circle-outline"
+          text={`The title suggests ${formatDanceName(track.danceId)}.`}
+          action={{
+            label: "That's right",
+            onPress: () => assign.run(track.danceId),
+          }}
+        />
+      )}
+      <Card style={styles.dances}>
+        <DanceGrid selectedId={track.danceId} onSelect={assign.run} />
+        <Button
+          label="Not dance music"
+          variant="tonal"
+          onPress={() => assign.run(null)}
+        />
+      </Card>
+    </ScreenContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  progressRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  progress: { flex: 1, gap: SPACING.xs },
+  dances: { padding: SPACING.sm, gap: SPACING.sm },
+});

@@ -1,0 +1,70 @@
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import CardList from "@/components/library/CardList";
+import { openTrack } from "@/components/library/navigation";
+import TrackRow from "@/components/library/TrackRow";
+import { useEdit } from "@/components/hooks/use-edit";
+import { useTrackQuery } from "@/components/library/use-track-query";
+import IconButton from "@/components/ui/IconButton";
+import SectionLabel from "@/components/ui/SectionLabel";
+import { formatApproximateDuration, formatCount } from "@/lib/format";
+import { removeTracksFromPlaylist } from "@/lib/library/playlist-actions";
+import type { Playlist } from "@/lib/library/playlist-store";
+import {
+  DEFAULT_TRACK_QUERY,
+  EMPTY_FILTERS,
+  type TrackQuery,
+} from "@/lib/library/track-query";
+import { SPACING } from "@/lib/theme";
+
+/** Rounds choose at random, so the tracks are grouped by dance, not ordered. */
+export default function PlaylistTracks({
+  playlist: { id },
+}: {
+  playlist: Playlist;
+}): ReactNode {
+  const query = useMemo<TrackQuery>(
+    () => ({
+      ...DEFAULT_TRACK_QUERY,
+      filters: { ...EMPTY_FILTERS, playlistIds: [id] },
+      order: "dance",
+    }),
+    [id],
+  );
+  const tracks = useTrackQuery(query);
+  const removeTracks = useEdit(removeTracksFromPlaylist);
+  const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
+
+  return (
+    <CardList
+      items={tracks}
+      header={
+        <View style={styles.header}>
+          <SectionLabel
+            title={`${formatCount(tracks.length, "track")} · ${formatApproximateDuration(durationSec)}`}
+          />
+        </View>
+      }
+      renderRow={(track) => (
+        <View style={styles.row}>
+          <View style={styles.track}>
+            <TrackRow track={track} onPress={openTrack} />
+          </View>
+          <IconButton
+            icon="minus-circle-outline"
+            variant="plain"
+            label={`Remove ${track.title}`}
+            onPress={() => removeTracks(id, [track.id])}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center" },
+  track: { flex: 1, marginRight: -SPACING.md },
+});

@@ -1,0 +1,74 @@
+import { useFocusEffect } from "expo-router";
+import { useAtomValue } from "jotai";
+import { useCallback, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAction } from "@/components/hooks/use-action";
+import { useAppContext } from "@/components/hooks/use-app-context";
+import PreviewSeekBar from "@/components/library/PreviewSeekBar";
+import AppText from "@/components/ui/AppText";
+import Card from "@/components/ui/Card";
+import DanceTile from "@/components/ui/DanceTile";
+import IconButton from "@/components/ui/IconButton";
+import type { Track } from "@/lib/library/track";
+import {
+  pausePreview,
+  playPreview,
+  previewStateAtom,
+  stopPreview,
+} from "@/lib/playback/preview-player";
+import { RADIUS, SPACING } from "@/lib/theme";
+
+/** Names `track` and plays it, until the card is unmounted or its screen is left. */
+export default function PreviewCard({ track }: { track: Track }): ReactNode {
+  const context = useAppContext();
+  const preview = useAtomValue(previewStateAtom);
+  const isPreviewed = preview?.trackId === track.id;
+  const isPlaying = isPreviewed && preview.isPlaying;
+  const play = useAction(() => playPreview(context, track.id));
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        // The next screen may already have started the preview of its track.
+        if (context.store.get(previewStateAtom)?.trackId === track.id) {
+          stopPreview(context);
+        }
+      },
+      [context, track.id],
+    ),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <DanceTile danceId={track.danceId} size={56} />
+        <View style={styles.text}>
+          <AppText role="heading" variant="cardTitle" numberOfLines={3}>
+            {track.title}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {[track.artist, track.album, track.genre]
+              .filter(Boolean)
+              .join(" · ") || track.sourcePath}
+          </AppText>
+        </View>
+        <IconButton
+          icon={isPlaying ? "pause" : "play"}
+          label={isPlaying ? "Pause preview" : "Play preview"}
+          variant="primary"
+          onPress={isPlaying ? () => pausePreview(context) : play.run}
+          style={styles.playButton}
+        />
+      </View>
+      <PreviewSeekBar track={track} isPreviewed={isPreviewed} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 0 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1 },
+  playButton: { borderRadius: RADIUS.pill },
+});
