@@ -1,13 +1,13 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { open } from "node:fs/promises";
+import { open, stat } from "node:fs/promises";
 import { pathToFileURL } from "node:url";
 
 import type { FileStore } from "@/lib/services";
 
 export type LinkedFileStore = Omit<
   FileStore,
-  "getFileSize" | "readText" | "writeText" | "deleteDirectory"
+  "readText" | "writeText" | "deleteDirectory"
 > & {
   /** Makes `path` read as the file at `originalPath`. */
   linkFile(path: string, originalPath: string): void;
@@ -34,6 +34,7 @@ export function createLinkedFileStore(): LinkedFileStore {
     },
     resolveUri: async (path) => pathToFileURL(getOriginalPath(path)).href,
     hasFile: async (path) => originalPaths.has(path),
+    getFileSize: async (path) => (await stat(getOriginalPath(path))).size,
     getAvailableBytes: async () => Infinity,
     async computeDigest(path) {
       const hash = createHash("md5");

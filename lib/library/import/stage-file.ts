@@ -74,12 +74,14 @@ async function inspectCopy(
   stagedFiles: StagedFiles,
 ): Promise<StagingResult> {
   const { fileStore, tagReader, playableFormats } = context.services;
-  const digest = await fileStore.computeDigest(temporaryPath);
-  if (digest.sizeBytes === 0 || isTooLarge(digest.sizeBytes)) {
-    const cause = digest.sizeBytes === 0 ? "empty" : "tooLarge";
+  // The picker's size may be absent or stale.
+  const sizeBytes = await fileStore.getFileSize(temporaryPath);
+  if (sizeBytes === 0 || isTooLarge(sizeBytes)) {
+    const cause = sizeBytes === 0 ? "empty" : "tooLarge";
     return { status: "rejected", sourcePath, cause };
   }
 
+  const digest = await fileStore.computeDigest(temporaryPath);
   const stagedTrack = stagedFiles.get(createContentKey(digest))?.track;
   if (stagedTrack) {
     return { status: "duplicate", sourcePath, trackId: stagedTrack.id };
