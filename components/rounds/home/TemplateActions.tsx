@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
+import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import { SPACING } from "@/lib/theme";
@@ -21,6 +22,13 @@ export default function TemplateActions({
 }: TemplateActionsProps): ReactNode {
   return (
     <View style={styles.actions}>
+      <Button
+        label="Start"
+        icon="play"
+        isLoading={commands.isStarting}
+        onPress={() => commands.startTemplate(template)}
+        style={[styles.start, isLarge && styles.largeStart]}
+      />
       <IconButton
         icon="pencil-outline"
         label="Edit"

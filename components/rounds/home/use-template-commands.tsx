@@ -1,10 +1,11 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import MenuSheet from "@/components/ui/MenuSheet";
 import { requireUnlock } from "@/lib/lock/lock-guard";
+import { startRound } from "@/lib/playback/round-controls";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import {
   deleteTemplate,
@@ -14,9 +15,11 @@ import {
 type TemplateCommand = (template: RoundTemplate) => void;
 
 export type TemplateCommands = {
+  startTemplate: TemplateCommand;
   editTemplate: TemplateCommand;
   openMenu: TemplateCommand;
   requestDeletion: TemplateCommand;
+  isStarting: boolean;
 };
 
 /** Returns what Home can do with a template, and the sheets that this opens. */
@@ -24,10 +27,18 @@ export function useTemplateCommands(): {
   commands: TemplateCommands;
   sheets: ReactNode;
 } {
+  const navigation = useNavigation();
   const [menuTemplate, setMenuTemplate] = useState<RoundTemplate | null>(null);
   const [templateToDelete, setTemplateToDelete] =
     useState<RoundTemplate | null>(null);
 
+  const start = useAction(async (context, { id }: RoundTemplate) => {
+    // Home still receives taps while Playback slides in.
+    if (navigation.isFocused()) {
+      await startRound(context, id);
+      router.navigate("/playback");
+    }
+  });
   const duplication = useAction(duplicateTemplate);
   const deletionRequest = useAction(
     async (context, template: RoundTemplate) => {
@@ -76,10 +87,12 @@ export function useTemplateCommands(): {
 
   return {
     commands: {
+      startTemplate: start.run,
       editTemplate: ({ id }) =>
         router.navigate(`/rounds/${encodeURIComponent(id)}`),
       openMenu: setMenuTemplate,
       requestDeletion: deletionRequest.run,
+      isStarting: start.isRunning,
     },
     sheets,
   };
