@@ -43,7 +43,7 @@ export default function Keypad({
         onPress={() => onDigit(digit)}
         style={[
           keyStyle,
-          { backgroundColor: colors.background },
+          { backgroundColor: colors.primaryContainer },
           isDisabled && styles.disabled,
         ]}
       >

@@ -32,5 +32,5 @@ export default function RecoveryCodeView({
 
 const styles = StyleSheet.create({
   box: { padding: SPACING.sm, borderRadius: RADIUS.button },
-  code: { fontSize: 30, lineHeight: 44, letterSpacing: 1, textAlign: "center" },
+  code: { fontSize: 28, lineHeight: 44, letterSpacing: 1, textAlign: "center" },
 });

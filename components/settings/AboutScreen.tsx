@@ -36,8 +36,7 @@ export default function AboutScreen(): ReactNode {
         <Section title="Open-source notices">
           <PressableRow
             title="Libraries"
-            subtitle="Licenses and copyright holders"
-            value={formatCount(PACKAGE_NOTICES.length, "package")}
+            subtitle={`The licenses of ${formatCount(PACKAGE_NOTICES.length, "package")}`}
             onPress={() => setIsShowingPackages(true)}
           />
           <LinkRow

@@ -69,7 +69,7 @@ export default function DancesScreen(): ReactNode {
         header={
           <AppText variant="secondary" style={styles.introduction}>
             Auto tempo and the tempo filter aim at these targets. Tap a dance to
-            match your competition or to practise slower.
+            match your competition or to train slower.
           </AppText>
         }
         firstColumn={DANCE_STYLES.filter(

@@ -49,7 +49,7 @@ export default function MusicSection(): ReactNode {
       <PressableRow
         icon="dance-ballroom"
         title="Dances"
-        subtitle="The target tempo of each dance"
+        subtitle="Set each target tempo"
         value={editedCount > 0 ? `${editedCount} changed` : undefined}
         onPress={() => router.navigate("/settings/dances")}
       />

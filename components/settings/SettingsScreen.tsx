@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+
+import ExportSection from "@/components/export/ExportSection";
+import { useAction } from "@/components/hooks/use-action";
+import ColumnContent from "@/components/settings/ColumnContent";
+import MusicSection from "@/components/settings/MusicSection";
+import SignalSoundSection from "@/components/settings/SignalSoundSection";
+import StorageRow from "@/components/settings/StorageRow";
+import Banner from "@/components/ui/Banner";
+import PressableRow from "@/components/ui/PressableRow";
+import Screen from "@/components/ui/Screen";
+import ScreenHeader from "@/components/ui/ScreenHeader";
+import Section from "@/components/ui/Section";
+import { lockedAreasAtom, requireUnlock } from "@/lib/lock/lock-guard";
+import { lockStateAtom } from "@/lib/lock/lock-store";
+
+/** Readable while locked. Each change asks for the code. */
+export default function SettingsScreen(): ReactNode {
+  const isLocked = useAtomValue(lockedAreasAtom).includes("settings");
+  const hasLock = useAtomValue(lockStateAtom).status !== "off";
+  const unlock = useAction((context) => requireUnlock(context, "settings"));
+  return (
+    <Screen isTab>
+      <ScreenHeader title="Settings" leading="logo" />
+      <ColumnContent
+        header={
+          isLocked && (
+            <Banner
+              icon="lock-outline"
+              tone="info"
+              text="Changes need the code."
+              action={{ label: "Enter code", onPress: unlock.run }}
+            />
+          )
+        }
+        firstColumn={
+          <>
+            <MusicSection />
+            <SignalSoundSection />
+            <Section title="For coaches">
+              <PressableRow
+                icon={hasLock ? "lock-outline" : "lock-open-variant-outline"}
+                title="Settings Lock"
+                subtitle="A code for making changes"
+                value={hasLock ? "On" : "Off"}
+                onPress={() => router.navigate("/settings/lock")}
+              />
+            </Section>
+          </>
+        }
+        secondColumn={
+          <>
+            <ExportSection />
+            <Section title="Your data">
+              <PressableRow
+                icon="backup-restore"
+                title="Backup and restore"
+                subtitle="Take your ratings and rounds to a new device"
+                onPress={() => router.navigate("/settings/backup")}
+              />
+              <StorageRow />
+            </Section>
+            <Section title="App">
+              <PressableRow
+                icon="information-outline"
+                title="About Final Six"
+                subtitle="Version and open-source notices"
+                onPress={() => router.navigate("/settings/about")}
+              />
+            </Section>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
