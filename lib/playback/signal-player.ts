@@ -5,11 +5,29 @@ import {
   type AudioOwner,
 } from "@/lib/playback/audio-ownership";
 import { TrackPlayer } from "@/lib/playback/track-player";
+import type { AppServices } from "@/lib/services";
 import type { SignalSound } from "@/lib/settings/settings-store";
 
-/** Plays `player` from its start at full volume. */
+/**
+ * Returns a player that rewinds after each signal. Rewinding before a signal
+ * would not do: the seek is asynchronous and would follow the start.
+ */
+export function createSignalPlayer(
+  services: AppServices,
+  sound: SignalSound,
+): TrackPlayer {
+  const player = new TrackPlayer(services, {
+    source: { kind: "signal", sound },
+    onEvent(event) {
+      if (event === "finished" || event === "interrupted") {
+        player.seekTo(0);
+      }
+    },
+  });
+  return player;
+}
+
 export function playSignal(player: TrackPlayer): void {
-  player.seekTo(0);
   player.setOutput({ isPlaying: true, volume: 1, rate: 1 });
 }
 

@@ -65,7 +65,7 @@ export class TrackPlayer {
       this.startSec = positionSec;
     } else if (this.status === "ready" || this.status === "finished") {
       this.status = "ready";
-      this.player?.seekTo(positionSec).catch(() => this.handleFailure());
+      this.seekLoadedPlayer(positionSec).catch(() => this.handleFailure());
     }
   }
 
@@ -119,6 +119,14 @@ export class TrackPlayer {
       this.status = "ready";
       this.setOutput(this.requestedOutput);
       this.options.onEvent("ready");
+    }
+  }
+
+  private async seekLoadedPlayer(positionSec: number): Promise<void> {
+    await this.player?.seekTo(positionSec);
+    // Android drops the audio focus while it buffers, and would miss a call.
+    if (this.player && this.appliedOutput.isPlaying) {
+      this.startPlayer(this.player);
     }
   }
 

@@ -20,8 +20,8 @@ import {
   type SessionState,
 } from "@/lib/playback/session/state";
 import { TickSource } from "@/lib/playback/session/tick-source";
-import { playSignal } from "@/lib/playback/signal-player";
-import { TrackPlayer } from "@/lib/playback/track-player";
+import { createSignalPlayer, playSignal } from "@/lib/playback/signal-player";
+import type { TrackPlayer } from "@/lib/playback/track-player";
 import { settingsAtom } from "@/lib/settings/settings-store";
 
 const IDLE_METADATA = { title: "Final Six", subtitle: "Not playing" };
@@ -62,10 +62,8 @@ export class SessionRunner {
     services.display.setKeepAwake(true);
     this.dispatch({ type: "tick" });
     if (this.state.plan.phases.some(({ signalSec }) => signalSec !== null)) {
-      this.signalPlayer = new TrackPlayer(services, {
-        source: { kind: "signal", sound: store.get(settingsAtom).signalSound },
-        onEvent: () => undefined,
-      });
+      const { signalSound } = store.get(settingsAtom);
+      this.signalPlayer = createSignalPlayer(services, signalSound);
     }
   }
 
