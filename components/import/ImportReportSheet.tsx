@@ -1,4 +1,4 @@
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useMemo, type ReactNode } from "react";
 
@@ -6,6 +6,7 @@ import { useAppContext } from "@/components/hooks/use-app-context";
 import DanceCountGrid from "@/components/import/DanceCountGrid";
 import ImportTotals from "@/components/import/ImportTotals";
 import RejectedFiles from "@/components/import/RejectedFiles";
+import AssignBanner from "@/components/library/AssignBanner";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
@@ -63,13 +64,13 @@ export default function ImportReportSheet({
     () => summarizeImport(report, store.get(tracksByIdAtom)),
     [report, store],
   );
-  const { danceCounts, unassignedCount, reviewCount, rejections } = summary;
+  const { danceCounts, rejections } = summary;
   const explanation = getExplanation(report);
   const canCreateFirstRound = !hasRounds && danceCounts.length > 0;
 
-  function openRoute(href: Href): void {
+  function createRound(): void {
     onClose();
-    router.navigate(href);
+    router.navigate("/rounds/new");
   }
 
   return (
@@ -91,23 +92,7 @@ export default function ImportReportSheet({
           <DanceCountGrid danceCounts={danceCounts} />
         </>
       )}
-      {unassignedCount > 0 && (
-        <Banner
-          icon="help-circle-outline"
-          text={`${formatCount(unassignedCount, "track has", "tracks have")} no dance yet`}
-          action={{
-            label: "Assign",
-            onPress: () => openRoute("/tracks/assign"),
-          }}
-        />
-      )}
-      {reviewCount > 0 && (
-        <Banner
-          tone="info"
-          icon="eye-outline"
-          text={`${formatCount(reviewCount, "dance was", "dances were")} guessed from the title. Check under “To review” in the Library.`}
-        />
-      )}
+      {summary.importedCount > 0 && <AssignBanner onNavigate={onClose} />}
       {rejections.length > 0 && <RejectedFiles rejections={rejections} />}
       <ButtonRow>
         <Button
@@ -116,10 +101,7 @@ export default function ImportReportSheet({
           onPress={onClose}
         />
         {canCreateFirstRound && (
-          <Button
-            label="Create round"
-            onPress={() => openRoute("/rounds/new")}
-          />
+          <Button label="Create round" onPress={createRound} />
         )}
       </ButtonRow>
     </Sheet>

@@ -7,7 +7,11 @@ import { formatCount } from "@/lib/format";
 import { undecidedTracksAtom } from "@/lib/library/track-status";
 
 /** Leads to the tracks whose dance is still to be chosen or confirmed. */
-export default function AssignBanner(): ReactNode {
+export default function AssignBanner({
+  onNavigate,
+}: {
+  onNavigate?(): void;
+}): ReactNode {
   const tracks = useAtomValue(undecidedTracksAtom);
   if (tracks.length === 0) {
     return null;
@@ -23,7 +27,10 @@ export default function AssignBanner(): ReactNode {
       }
       action={{
         label: count > 0 ? "Assign" : "Review",
-        onPress: () => router.navigate("/tracks/assign"),
+        onPress: () => {
+          onNavigate?.();
+          router.navigate("/tracks/assign");
+        },
       }}
     />
   );

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
+import { useImport } from "@/components/import/use-import";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
 import { libraryStatusAtom, tracksByIdAtom } from "@/lib/library/track-store";
@@ -17,6 +17,7 @@ export default function HomeEmptyState({
   onCreate(): void;
 }): ReactNode {
   const isLibraryEmpty = useAtomValue(isLibraryEmptyAtom);
+  const openImport = useImport();
   return (
     <StateView
       artwork="logo"
@@ -28,7 +29,7 @@ export default function HomeEmptyState({
         <Button
           label="Set up music"
           variant="text"
-          onPress={() => router.navigate("/library")}
+          onPress={() => openImport.run()}
         />
       )}
     </StateView>

@@ -12,8 +12,6 @@ export type ImportSummary = {
   rejections: Rejection[];
   /** The imported and relinked tracks by dance, in the catalog's order. */
   danceCounts: DanceCount[];
-  unassignedCount: number;
-  reviewCount: number;
 };
 
 export function summarizeImport(
@@ -21,17 +19,14 @@ export function summarizeImport(
   tracksById: ReadonlyMap<string, Track>,
 ): ImportSummary {
   const statusCounts = { imported: 0, relinked: 0, duplicate: 0, rejected: 0 };
-  const countsByDanceId = new Map<DanceId | null, number>();
-  let reviewCount = 0;
+  const countsByDanceId = new Map<DanceId, number>();
   for (const result of results) {
     statusCounts[result.status]++;
     const isAdded =
       result.status === "imported" || result.status === "relinked";
-    const track = isAdded ? tracksById.get(result.trackId) : undefined;
-    if (track) {
-      const { danceId, needsDanceReview } = track;
+    const danceId = isAdded && tracksById.get(result.trackId)?.danceId;
+    if (danceId) {
       countsByDanceId.set(danceId, (countsByDanceId.get(danceId) ?? 0) + 1);
-      reviewCount += Number(needsDanceReview);
     }
   }
   return {
@@ -43,7 +38,5 @@ export function summarizeImport(
       danceId,
       trackCount: countsByDanceId.get(danceId) ?? 0,
     })).filter(({ trackCount }) => trackCount > 0),
-    unassignedCount: countsByDanceId.get(null) ?? 0,
-    reviewCount,
   };
 }
