@@ -9,6 +9,8 @@ import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 type ScreenProps = {
   /** The tab bar or the rail already covers one of the safe-area insets. */
   isTab?: boolean;
+  /** Continues a colored header behind the status bar. */
+  statusBarColor?: string;
   /** A bar that stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -17,6 +19,7 @@ type ScreenProps = {
 /** The root of every screen: keeps it clear of safe areas and the keyboard. */
 export default function Screen({
   isTab = false,
+  statusBarColor,
   footer,
   children,
 }: ScreenProps): ReactNode {
@@ -34,11 +37,12 @@ export default function Screen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
+      <View style={{ height: insets.top, backgroundColor: statusBarColor }} />
       <View
         style={[
           styles.fill,
           sideInsets,
-          { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset },
+          { paddingBottom: footer ? 0 : bottomInset },
         ]}
       >
         {children}

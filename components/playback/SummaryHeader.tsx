@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import GradientFill from "@/components/playback/stage/GradientFill";
+import StageText from "@/components/playback/stage/StageText";
+import StageTitle from "@/components/playback/stage/StageTitle";
+import Icon from "@/components/ui/Icon";
+import { formatDuration } from "@/lib/format";
+import type { RoundSummary } from "@/lib/playback/round-atoms";
+import {
+  MAX_CONTENT_WIDTH,
+  PLAYBACK_COLORS,
+  PLAYBACK_GRADIENTS,
+  SPACING,
+} from "@/lib/theme";
+
+export default function SummaryHeader({
+  summary,
+}: {
+  summary: RoundSummary;
+}): ReactNode {
+  const { danceCount, dancedSec, totalSec, templateName } = summary;
+  return (
+    <View style={styles.header}>
+      <GradientFill gradient="dance" />
+      <Icon name="trophy" size={56} fixedColor={PLAYBACK_COLORS.accent} />
+      <StageTitle text="Final complete" baseFontSize={48} />
+      <StageText color="textMuted" style={styles.centered}>
+        {templateName}
+      </StageText>
+      <View style={styles.figures}>
+        <Figure
+          value={String(danceCount)}
+          label={danceCount === 1 ? "dance" : "dances"}
+        />
+        <Figure value={formatDuration(dancedSec)} label="danced" />
+        <Figure value={formatDuration(totalSec)} label="in all" />
+      </View>
+    </View>
+  );
+}
+
+function Figure({ value, label }: { value: string; label: string }): ReactNode {
+  return (
+    <View accessible style={styles.figure}>
+      <StageText variant="largeNumber" maxFontSizeMultiplier={1.3}>
+        {value}
+      </StageText>
+      <StageText variant="secondary" color="textMuted">
+        {label}
+      </StageText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+    backgroundColor: PLAYBACK_GRADIENTS.dance[0],
+  },
+  centered: { textAlign: "center" },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-evenly",
+    columnGap: SPACING.md,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+  },
+  figure: { alignItems: "center" },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { StageSlots } from "@/components/playback/stage/stage-slots";
+import StageText from "@/components/playback/stage/StageText";
+import StageTitle from "@/components/playback/stage/StageTitle";
+import { touchStyles } from "@/components/playback/stage/touch-styles";
+import { SPACING } from "@/lib/theme";
+
+const TITLE_FONT_SIZE = 56;
+
+export default function LandscapeLayout(slots: StageSlots): ReactNode {
+  return (
+    <>
+      <View style={[styles.header, touchStyles.passive]}>
+        <View style={styles.fill}>{slots.progress}</View>
+        <StageText variant="rowTitle">{slots.status}</StageText>
+      </View>
+      <View style={[styles.titleRow, touchStyles.passive]}>
+        <StageTitle
+          text={slots.title}
+          baseFontSize={TITLE_FONT_SIZE}
+          widthFraction={0.55}
+        />
+        <View style={styles.titleAside}>
+          {slots.eyebrow}
+          {slots.footnote}
+        </View>
+      </View>
+      <View style={[styles.center, touchStyles.container]}>{slots.center}</View>
+      <View style={styles.footer}>
+        <View style={styles.controls}>{slots.stopControl}</View>
+        <View style={styles.fill}>
+          {slots.pauseControls ? (
+            <View style={styles.controls}>{slots.pauseControls}</View>
+          ) : (
+            slots.caption
+          )}
+        </View>
+        <View style={styles.controls}>{slots.secondaryControl}</View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.xl },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.lg,
+    minHeight: "15%",
+  },
+  titleAside: { flex: 1, alignItems: "flex-end" },
+  center: { flex: 1, justifyContent: "center", paddingBottom: SPACING.md },
+  footer: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  controls: { flexDirection: "row", gap: SPACING.sm, minWidth: "24%" },
+});

@@ -1,0 +1,101 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { StageSlots } from "@/components/playback/stage/stage-slots";
+import StageText from "@/components/playback/stage/StageText";
+import StageTitle from "@/components/playback/stage/StageTitle";
+import { touchStyles } from "@/components/playback/stage/touch-styles";
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
+import {
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  TEXT_VARIANTS,
+  TOUCH_TARGET_SIZE,
+} from "@/lib/theme";
+
+const TITLE_FONT_SIZE = 64;
+const CENTER_GAP_FRACTION = 0.028;
+
+export default function PortraitLayout(slots: StageSlots): ReactNode {
+  const gap = useStageMetrics().windowHeight * CENTER_GAP_FRACTION;
+  return (
+    <>
+      <View style={[styles.header, touchStyles.passive]}>
+        <View style={styles.headerRow}>
+          <StageText
+            variant="label"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {slots.name}
+          </StageText>
+          <StageText variant="label">{slots.status}</StageText>
+        </View>
+        {slots.progress}
+      </View>
+      <View style={[styles.center, touchStyles.container, { gap }]}>
+        <View style={[styles.heading, touchStyles.passive, { gap }]}>
+          <View style={styles.eyebrow}>{slots.eyebrow}</View>
+          <StageTitle text={slots.title} baseFontSize={TITLE_FONT_SIZE} />
+        </View>
+        {slots.center}
+        <View style={touchStyles.passive}>{slots.footnote}</View>
+      </View>
+      <View style={[styles.footer, touchStyles.container]}>
+        <View style={[styles.caption, touchStyles.passive]}>
+          {slots.caption}
+        </View>
+        <View
+          style={[
+            styles.controls,
+            styles.hintRow,
+            !slots.pauseControls && touchStyles.passive,
+          ]}
+        >
+          {slots.pauseControls ?? (
+            <StageText
+              variant="secondary"
+              color="textMuted"
+              style={styles.hint}
+            >
+              {slots.hint}
+            </StageText>
+          )}
+        </View>
+        <View style={styles.controls}>
+          {slots.stopControl}
+          {slots.secondaryControl}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  headerRow: { flexDirection: "row", gap: SPACING.md },
+  name: { flex: 1 },
+  center: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingVertical: SPACING.sm,
+  },
+  heading: { alignItems: "center" },
+  // Empty slots keep their height, so that the countdown does not jump.
+  eyebrow: { minHeight: TEXT_VARIANTS.label.lineHeight },
+  caption: { minHeight: TOUCH_TARGET_SIZE },
+  footer: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: SPACING.sm,
+  },
+  controls: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  hintRow: {
+    alignContent: "center",
+    minHeight: TOUCH_TARGET_SIZE + SPACING.xs,
+  },
+  hint: { flex: 1, textAlign: "center" },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import StageText from "@/components/playback/stage/StageText";
+import { FONTS } from "@/lib/theme";
+
+type StageEyebrowProps = { text: string; color: "accent" | "textMuted" };
+
+/** The short line of capitals that introduces the title. */
+export default function StageEyebrow({
+  text,
+  color,
+}: StageEyebrowProps): ReactNode {
+  return (
+    <StageText
+      aria-live="polite"
+      variant="label"
+      color={color}
+      style={styles.text}
+    >
+      {text}
+    </StageText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    flexShrink: 1,
+    fontFamily: FONTS.extraBold,
+    letterSpacing: 1.4,
+    textAlign: "center",
+    textTransform: "uppercase",
+  },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
+import AppText, { type AppTextProps } from "@/components/ui/AppText";
+import { PLAYBACK_COLORS, TEXT_VARIANTS } from "@/lib/theme";
+
+type StageTextProps = Omit<AppTextProps, "color"> & {
+  color?: keyof typeof PLAYBACK_COLORS;
+};
+
+/** Text on a playback gradient. It grows with the window. */
+export default function StageText({
+  variant = "body",
+  color = "text",
+  style,
+  ...textProps
+}: StageTextProps): ReactNode {
+  const { scale } = useStageMetrics();
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  return (
+    <AppText
+      variant={variant}
+      style={[
+        {
+          color: PLAYBACK_COLORS[color],
+          fontSize: fontSize * scale,
+          lineHeight: lineHeight * scale,
+        },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

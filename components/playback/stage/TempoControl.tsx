@@ -1,0 +1,43 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { stageControlStyles } from "@/components/playback/stage/StageButton";
+import StageIconButton from "@/components/playback/stage/StageIconButton";
+import AppText from "@/components/ui/AppText";
+import { DEFAULT_DANCES } from "@/lib/dances/catalog";
+import { formatTempo } from "@/lib/dances/tempo";
+import { formatSigned } from "@/lib/format";
+import type { Track } from "@/lib/library/track";
+import { settingsAtom } from "@/lib/settings/settings-store";
+
+type TempoControlProps = {
+  track: Track;
+  rate: number;
+  onStep(direction: 1 | -1): void;
+};
+
+/** Shows the tempo that is heard, and the change from the recording's own. */
+export default function TempoControl({
+  track,
+  rate,
+  onStep,
+}: TempoControlProps): ReactNode {
+  const { tempoUnit } = useAtomValue(settingsAtom);
+  const dance = track.danceId && DEFAULT_DANCES[track.danceId];
+  const tempo =
+    track.bpm === null
+      ? "Tempo"
+      : formatTempo(track.bpm * rate, dance, tempoUnit);
+  return (
+    <View
+      style={[stageControlStyles.control, { justifyContent: "space-between" }]}
+    >
+      <StageIconButton label="Slower" icon="minus" onPress={() => onStep(-1)} />
+      <AppText aria-live="polite" style={stageControlStyles.label}>
+        {`${tempo} · ${formatSigned((rate - 1) * 100)}%`}
+      </AppText>
+      <StageIconButton label="Faster" icon="plus" onPress={() => onStep(1)} />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { expect } from "@playwright/test";
+
+import { openPreview, test } from "../e2e/preview";
+import { captureScreen } from "./capture";
+
+test("unknown link", async ({ page }) => {
+  await openPreview(page, "fresh");
+  await page.goto("/unknown");
+  await expect(page.getByText("Page not found")).toBeVisible();
+  await captureScreen(page, "not-found");
+});
+
+test("database that cannot be opened", async ({ page, context }) => {
+  await openPreview(page, "fresh");
+  // A second tab cannot open the database that the first one holds.
+  const secondPage = await context.newPage();
+  await secondPage.goto("/");
+  await expect(
+    secondPage.getByRole("button", { name: "Try again" }),
+  ).toBeVisible();
+  await captureScreen(secondPage, "launch-failure");
+});
