@@ -23,7 +23,14 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      // Jest ignores the "react-native" field by which Metro finds these sources.
+      "^react-native-draggable-flatlist$":
+        "react-native-draggable-flatlist/src",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     setupFilesAfterEnv: ["<rootDir>/test/support/jest-setup.ts"],
     transform: {
       [`/node_modules/(${TAG_READER_PACKAGES.join("|")})/.+\\.js$`]:
