@@ -1,3 +1,5 @@
+const { version } = require("./package.json");
+
 const APPLICATION_ID = "app.finalsix";
 
 // Tokens of lib/theme.ts, which this file cannot import.
@@ -8,7 +10,7 @@ const DARK_BACKGROUND = "#0d1420";
 module.exports = {
   name: "Final Six",
   slug: "final-six",
-  version: "1.0.0",
+  version,
   description:
     "Plays simulated ballroom competition finals from a dancer's own music.",
   platforms: ["ios", "android"],
