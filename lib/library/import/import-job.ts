@@ -8,6 +8,7 @@ import {
   type ImportReport,
 } from "@/lib/library/import/import-audio-files";
 import { requireUnlock } from "@/lib/lock/lock-guard";
+import { keepUnlockDuring } from "@/lib/lock/unlock-expiry";
 import type { FilePicker, SourceEntry } from "@/lib/services";
 
 export type SourceKind = "files" | "directory";
@@ -96,7 +97,9 @@ export async function startImport(
   store.set(importJobAtom, { state: "picking" });
   let finalJob: ImportJob = { state: "idle" };
   try {
-    const sources = await pickSources(services.filePicker, kind);
+    const sources = await keepUnlockDuring(store, () =>
+      pickSources(services.filePicker, kind),
+    );
     if (sources.length > 0) {
       finalJob = {
         state: "finished",
