@@ -41,7 +41,7 @@ export const deviceFileStore: FileStore = {
   },
   readText: async (path) => getExistingFile(path).text(),
   writeText: async (path, text) => prepareDocumentFile(path).write(text),
-  // `overwrite` deletes the target before the move finds the source absent.
+  // The source is checked first, because `overwrite` deletes the target at once.
   moveFile: async (sourcePath, targetPath) =>
     getExistingFile(sourcePath).move(prepareDocumentFile(targetPath), {
       overwrite: true,
