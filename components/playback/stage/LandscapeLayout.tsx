@@ -7,16 +7,21 @@ import StageTitle from "@/components/playback/stage/StageTitle";
 import { touchStyles } from "@/components/playback/stage/touch-styles";
 import { SPACING } from "@/lib/theme";
 
-const TITLE_FONT_SIZE = 56;
+const TITLE_FONT_SIZE = 54;
 
 export default function LandscapeLayout(slots: StageSlots): ReactNode {
   return (
     <>
-      <View style={[styles.header, touchStyles.passive]}>
-        <View style={styles.fill}>{slots.progress}</View>
-        <StageText variant="rowTitle">{slots.status}</StageText>
+      <View style={[styles.row, touchStyles.container]}>
+        <View style={[styles.row, styles.fill, touchStyles.passive]}>
+          <View style={styles.fill}>{slots.progress}</View>
+          <StageText variant="rowTitle" maxFontSizeMultiplier={1.3}>
+            {slots.status}
+          </StageText>
+        </View>
+        {slots.rotateControl}
       </View>
-      <View style={[styles.titleRow, touchStyles.passive]}>
+      <View style={[styles.row, styles.titleRow, touchStyles.passive]}>
         <StageTitle
           text={slots.title}
           baseFontSize={TITLE_FONT_SIZE}
@@ -29,15 +34,11 @@ export default function LandscapeLayout(slots: StageSlots): ReactNode {
       </View>
       <View style={[styles.center, touchStyles.container]}>{slots.center}</View>
       <View style={styles.footer}>
-        <View style={styles.controls}>{slots.stopControl}</View>
-        <View style={styles.fill}>
-          {slots.pauseControls ? (
-            <View style={styles.controls}>{slots.pauseControls}</View>
-          ) : (
-            slots.caption
-          )}
-        </View>
-        <View style={styles.controls}>{slots.secondaryControl}</View>
+        <View style={styles.sideControl}>{slots.stopControl}</View>
+        {slots.pauseControls ?? (
+          <View style={styles.fill}>{slots.caption}</View>
+        )}
+        <View style={styles.sideControl}>{slots.secondaryControl}</View>
       </View>
     </>
   );
@@ -45,15 +46,15 @@ export default function LandscapeLayout(slots: StageSlots): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: "row", alignItems: "center", gap: SPACING.xl },
-  titleRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.lg,
-    minHeight: "15%",
-  },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
+  titleRow: { minHeight: "15%" },
   titleAside: { flex: 1, alignItems: "flex-end" },
   center: { flex: 1, justifyContent: "center", paddingBottom: SPACING.md },
-  footer: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  controls: { flexDirection: "row", gap: SPACING.sm, minWidth: "24%" },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+  sideControl: { minWidth: "22%" },
 });

@@ -20,19 +20,24 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
   const gap = useStageMetrics().windowHeight * CENTER_GAP_FRACTION;
   return (
     <>
-      <View style={[styles.header, touchStyles.passive]}>
-        <View style={styles.headerRow}>
-          <StageText
-            variant="label"
-            color="textMuted"
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {slots.name}
-          </StageText>
-          <StageText variant="label">{slots.status}</StageText>
+      <View style={[styles.header, touchStyles.container]}>
+        <View style={[styles.headerContent, touchStyles.passive]}>
+          <View style={styles.headerRow}>
+            <StageText
+              variant="label"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {slots.name}
+            </StageText>
+            <StageText variant="label" maxFontSizeMultiplier={1.3}>
+              {slots.status}
+            </StageText>
+          </View>
+          {slots.progress}
         </View>
-        {slots.progress}
+        {slots.rotateControl}
       </View>
       <View style={[styles.center, touchStyles.container, { gap }]}>
         <View style={[styles.heading, touchStyles.passive, { gap }]}>
@@ -73,7 +78,8 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
+  headerContent: { flex: 1, gap: SPACING.md },
   headerRow: { flexDirection: "row", gap: SPACING.md },
   name: { flex: 1 },
   center: {

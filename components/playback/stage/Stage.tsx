@@ -30,7 +30,7 @@ import {
 
 type StageProps = Omit<
   StageSlots,
-  "eyebrow" | "caption" | "hint" | "stopControl"
+  "eyebrow" | "caption" | "hint" | "stopControl" | "rotateControl"
 > & {
   /** The gradient and the eyebrow apply while not paused. */
   gradient: PlaybackGradient;
@@ -97,18 +97,16 @@ export default function Stage({
             swipeText && !isPaused ? `Tap to pause · ${swipeText.hint}` : null
           }
           pauseControls={isPaused ? props.pauseControls : null}
-          stopControl={
-            <>
-              <HoldToStopButton onStop={onStop} />
-              {toggleRotation && (
-                <StageIconButton
-                  label="Turn upside down"
-                  icon="screen-rotation"
-                  onPress={toggleRotation}
-                  style={styles.rotateButton}
-                />
-              )}
-            </>
+          stopControl={<HoldToStopButton onStop={onStop} />}
+          rotateControl={
+            toggleRotation && (
+              <StageIconButton
+                label="Turn upside down"
+                icon="screen-rotation"
+                onPress={toggleRotation}
+                style={styles.rotateButton}
+              />
+            )
           }
         />
       </View>

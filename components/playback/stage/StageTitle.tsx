@@ -17,10 +17,10 @@ export default function StageTitle({
   baseFontSize,
   widthFraction = 1,
 }: StageTitleProps): ReactNode {
-  const { scale, contentWidth } = useStageMetrics();
+  const { sizeRatio, contentWidth } = useStageMetrics();
   const widthEm = text.length * DISPLAY_FONT_METRICS.averageCapitalWidth;
   const fontSize = Math.min(
-    baseFontSize * scale,
+    baseFontSize * sizeRatio,
     (contentWidth * widthFraction) / widthEm,
   );
   return <DisplayText role="heading" text={text} fontSize={fontSize} />;

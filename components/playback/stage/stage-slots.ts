@@ -5,6 +5,7 @@ export type StageSlots = {
   name: string;
   status: string;
   progress: ReactNode;
+  rotateControl: ReactNode;
   /** The pause reason, or what the title is. */
   eyebrow: ReactNode;
   title: string;

@@ -10,7 +10,9 @@ const VERTICAL_PADDING = 16;
 
 export type StageMetrics = {
   isLandscape: boolean;
-  /** Enlarges text and spacing on tablets. 1 on phones. */
+  /** The window's short side relative to a phone's. */
+  sizeRatio: number;
+  /** `sizeRatio`, limited to what suits small text. */
   scale: number;
   sidePadding: number;
   verticalPadding: number;
@@ -29,6 +31,7 @@ export function useStageMetrics(): StageMetrics {
   );
   return {
     isLandscape: width > height,
+    sizeRatio,
     scale: clamp(sizeRatio, 1, MAX_SCALE),
     sidePadding,
     verticalPadding: VERTICAL_PADDING * sizeRatio,
