@@ -7,13 +7,15 @@ import RowGroupItem from "@/components/ui/RowGroupItem";
 import { formatApproximateDuration, formatCount } from "@/lib/format";
 import type { LogDay } from "@/lib/log/log-days";
 import { formatDayName, formatFullDate } from "@/lib/log/log-labels";
+import { sumLogTotals } from "@/lib/log/log-totals";
 import { SPACING } from "@/lib/theme";
 
 type DayHeaderProps = { day: LogDay; nowMs: number };
 
 /** The top of a day's card. */
 export default function DayHeader({ day, nowMs }: DayHeaderProps): ReactNode {
-  const totals = `${formatCount(day.summaries.length, "round")} · ${formatApproximateDuration(day.dancedSec)} danced`;
+  const { roundCount, dancedSec } = sumLogTotals(day.summaries);
+  const totals = `${formatCount(roundCount, "round")} · ${formatApproximateDuration(dancedSec)} danced`;
   return (
     <View style={styles.header}>
       <RowGroupItem isFirst isLast={false}>

@@ -9,6 +9,7 @@ import Touchable from "@/components/ui/Touchable";
 import { formatApproximateDuration, formatCount } from "@/lib/format";
 import type { LogSummary } from "@/lib/log/log-days";
 import { formatTimeOfDay, STATUS_LABELS } from "@/lib/log/log-labels";
+import { joinSummaryParts } from "@/lib/rounds/template-summary";
 import { SPACING } from "@/lib/theme";
 
 type LogEntryRowProps = {
@@ -23,9 +24,13 @@ export default function LogEntryRow({
   onPress,
 }: LogEntryRowProps): ReactNode {
   const colors = useColors();
-  const { templateName, status, danceIds } = summary;
+  const { templateName, status, danceIds, roundCount } = summary;
   const startTime = formatTimeOfDay(summary.startedAt);
-  const totals = `${formatCount(summary.danceCount, "dance")} · ${formatApproximateDuration(summary.dancedSec)}`;
+  const totals = joinSummaryParts([
+    roundCount > 1 && formatCount(roundCount, "round"),
+    formatCount(summary.danceCount, "dance"),
+    formatApproximateDuration(summary.dancedSec),
+  ]);
   return (
     <Touchable
       aria-label={`${templateName}, ${startTime}, ${STATUS_LABELS[status]}, ${totals}`}
@@ -36,13 +41,13 @@ export default function LogEntryRow({
         isSelected && { backgroundColor: colors.primaryContainer },
       ]}
     >
-      <View style={styles.line}>
+      <View style={[styles.line, styles.heading]}>
         <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
           {templateName}
         </AppText>
         <AppText variant="secondary">{startTime}</AppText>
       </View>
-      {danceIds.length > 0 && <DanceTileStrip danceIds={danceIds} size={30} />}
+      {danceIds.length > 0 && <DanceTileStrip danceIds={danceIds} size={28} />}
       <View style={[styles.line, styles.wrapping]}>
         <AppText variant="secondary">{totals}</AppText>
         <StatusLabel status={status} />
@@ -63,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.md,
   },
+  heading: { alignItems: "baseline" },
   wrapping: { flexWrap: "wrap" },
   name: { flex: 1 },
 });

@@ -1,9 +1,14 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import type { PendingQuery } from "@/components/log/use-log-query";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
 import { describeError } from "@/lib/errors";
+
+/** Most reads end sooner, and the card would only flash. */
+const DELAYED_FADE_IN = FadeIn.delay(300);
 
 export default function PendingQueryView({
   query,
@@ -11,7 +16,11 @@ export default function PendingQueryView({
   query: PendingQuery;
 }): ReactNode {
   if (query.status === "loading") {
-    return <StateView artwork="spinner" title="Opening the log" />;
+    return (
+      <Animated.View entering={DELAYED_FADE_IN} style={styles.fill}>
+        <StateView artwork="spinner" title="Opening the log" />
+      </Animated.View>
+    );
   }
   return (
     <StateView
@@ -24,3 +33,7 @@ export default function PendingQueryView({
     </StateView>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -14,7 +14,7 @@ export default function WeekCard({
 }: {
   weeks: readonly WeekTotals[];
 }): ReactNode {
-  const { entryCount = 0, dancedMinutes = 0 } = weeks.at(-1) ?? {};
+  const { roundCount = 0, dancedMinutes = 0 } = weeks.at(-1) ?? {};
   return (
     <Card>
       <View style={styles.totals}>
@@ -24,8 +24,8 @@ export default function WeekCard({
         <Statistics
           items={[
             {
-              value: formatInteger(entryCount),
-              label: entryCount === 1 ? "round" : "rounds",
+              value: formatInteger(roundCount),
+              label: roundCount === 1 ? "round" : "rounds",
             },
             {
               value: formatInteger(dancedMinutes),

@@ -18,7 +18,6 @@ export type LogDay = {
   date: Date;
   /** Newest first. */
   summaries: LogSummary[];
-  dancedSec: number;
 };
 
 export type RecentDays = {
@@ -62,11 +61,10 @@ function groupByDay(summaries: readonly LogSummary[]): LogDay[] {
     const startTime = new Date(summary.startedAt);
     let day = days.at(-1);
     if (!day || startTime < day.date) {
-      day = { date: startOfDay(startTime), summaries: [], dancedSec: 0 };
+      day = { date: startOfDay(startTime), summaries: [] };
       days.push(day);
     }
     day.summaries.push(summary);
-    day.dancedSec += summary.dancedSec;
   }
   return days;
 }

@@ -36,7 +36,7 @@ export function formatFullDate(date: Date | string): string {
   return format(date, "EEEE d MMMM yyyy");
 }
 
-/** Formats as "Today", "Yesterday" or "Monday", for text beside a date tile. */
+/** For text beside a date tile: "Today", "Monday", or another year's full date. */
 export function formatDayName(date: Date, nowMs: number): string {
   switch (differenceInCalendarDays(nowMs, date)) {
     case 0:
@@ -44,6 +44,8 @@ export function formatDayName(date: Date, nowMs: number): string {
     case 1:
       return "Yesterday";
     default:
-      return format(date, isSameYear(nowMs, date) ? "EEEE" : "EEEE, yyyy");
+      return isSameYear(nowMs, date)
+        ? format(date, "EEEE")
+        : formatFullDate(date);
   }
 }

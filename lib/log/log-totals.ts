@@ -1,6 +1,8 @@
 import type { LogItem } from "@/lib/log/log-entry";
 
 export type LogTotals = {
+  /** The rounds that were started. A final can have up to ten. */
+  roundCount: number;
   /** Each heat counts as a dance. A change of track within a dance does not. */
   danceCount: number;
   dancedSec: number;
@@ -33,7 +35,18 @@ export function groupItemsByDance(items: readonly LogItem[]): DanceItems[] {
 
 export function computeLogTotals(items: readonly LogItem[]): LogTotals {
   return {
+    roundCount: (items.at(-1)?.roundIndex ?? 0) + 1,
     danceCount: groupItemsByDance(items).length,
     dancedSec: items.reduce((totalSec, item) => totalSec + item.playedSec, 0),
   };
+}
+
+export function sumLogTotals(totals: readonly LogTotals[]): LogTotals {
+  const sum = { roundCount: 0, danceCount: 0, dancedSec: 0 };
+  for (const { roundCount, danceCount, dancedSec } of totals) {
+    sum.roundCount += roundCount;
+    sum.danceCount += danceCount;
+    sum.dancedSec += dancedSec;
+  }
+  return sum;
 }

@@ -23,12 +23,12 @@ it("starts a week on Monday at local midnight", async () => {
   expect(weeks.slice(-2)).toEqual([
     {
       startDate: new Date("2027-03-22T00:00"),
-      entryCount: 1,
+      roundCount: 1,
       dancedMinutes: 2,
     },
     {
       startDate: new Date("2027-03-29T00:00"),
-      entryCount: 2,
+      roundCount: 2,
       dancedMinutes: 3,
     },
   ]);
@@ -41,7 +41,7 @@ it("counts no entry outside the eight weeks", async () => {
     "2027-04-05T00:00",
   ]);
 
-  expect(weeks.map(({ entryCount }) => entryCount)).toEqual([
+  expect(weeks.map(({ roundCount }) => roundCount)).toEqual([
     1, 0, 0, 0, 0, 0, 0, 0,
   ]);
 });

@@ -3,14 +3,14 @@ import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
 import type { AppContext } from "@/lib/app-context";
 import { mapLogEntries } from "@/lib/log/log-queries";
-import { computeLogTotals } from "@/lib/log/log-totals";
+import { computeLogTotals, sumLogTotals } from "@/lib/log/log-totals";
 
 const RECENT_WEEK_COUNT = 8;
 
 export type WeekTotals = {
   /** Monday, local midnight. */
   startDate: Date;
-  entryCount: number;
+  roundCount: number;
   /** Rounded to a whole number. */
   dancedMinutes: number;
 };
@@ -23,15 +23,15 @@ export async function readRecentWeeks(
   const weeks: WeekTotals[] = [];
   for (let offset = 1 - RECENT_WEEK_COUNT; offset <= 0; offset++) {
     const startDate = addWeeks(currentWeekStart, offset);
-    const durationsSec = await mapLogEntries(
+    const entryTotals = await mapLogEntries(
       context,
       { from: startDate, before: addWeeks(startDate, 1) },
-      (entry) => computeLogTotals(entry.items).dancedSec,
+      (entry) => computeLogTotals(entry.items),
     );
-    const dancedSec = durationsSec.reduce((total, value) => total + value, 0);
+    const { roundCount, dancedSec } = sumLogTotals(entryTotals);
     weeks.push({
       startDate,
-      entryCount: durationsSec.length,
+      roundCount,
       dancedMinutes: Math.round(dancedSec / 60),
     });
   }
