@@ -15,7 +15,7 @@ const COUNT_LINES: {
   { key: "newTrackCount", label: "New tracks", icon: "music-note-plus" },
   { key: "updatedTrackCount", label: "Updated tracks", icon: "music-note" },
   { key: "playlistCount", label: "Playlists", icon: "playlist-music" },
-  { key: "templateCount", label: "Rounds", icon: "trophy-outline" },
+  { key: "templateCount", label: "Saved rounds", icon: "trophy-outline" },
   { key: "logEntryCount", label: "Log entries", icon: "history" },
   { key: "settingCount", label: "Settings", icon: "cog-outline" },
 ];
