@@ -151,3 +151,13 @@ test("backup and restore", async ({ page }) => {
   await expect(page.getByText("Nothing to restore")).toBeVisible();
   await captureScreen(page, "restore-no-changes");
 });
+
+test("export from Settings", async ({ page }) => {
+  await openPreview(page, "fresh");
+  await openTab(page, "Settings");
+  await clickButton(page, /^Tempo and ratings/);
+  await captureScreen(page, "export-menu");
+
+  await clickButton(page, "Export by email");
+  await expect(page.getByText(/Nothing to export/)).toBeVisible();
+});
