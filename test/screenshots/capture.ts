@@ -25,6 +25,7 @@ export async function captureScreen(page: Page, name: string) {
       await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}/${variant}.png`,
+        animations: "disabled",
       });
       expect
         .soft(await findOverflowingText(page), `overflow in ${name} ${variant}`)
