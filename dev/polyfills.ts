@@ -4,3 +4,10 @@ import { TextInput } from "react-native";
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => null,
 });
+
+// A browser scrolls even an `overflow: hidden` container to reveal a focused
+// control, which displaces a sheet that is still sliding in.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  "<style>[role=dialog], [role=dialog] > div { overflow: clip !important; }</style>",
+);
