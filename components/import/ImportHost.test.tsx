@@ -75,6 +75,14 @@ describe("in an empty library", () => {
     expect(queryHeading("No music found")).toBeOnTheScreen();
   });
 
+  it("offers to choose again when nothing was imported", async () => {
+    await importDirectory([createEmptyFile("bad.mp3")]);
+
+    await pressControl("Choose again");
+
+    expect(queryHeading("Import music")).toBeOnTheScreen();
+  });
+
   it("gives a full disk as the cause of a stop", async () => {
     services.fileStore.capacityBytes = 0;
 

@@ -35,6 +35,10 @@ export default function ImportHost(): ReactNode {
             setIsOpen(false);
             dismissImportReport(store);
           }}
+          onChooseAgain={() => {
+            setIsOpen(true);
+            dismissImportReport(store);
+          }}
         />
       )
     );

@@ -9,7 +9,7 @@ import RejectedFiles from "@/components/import/RejectedFiles";
 import AssignBanner from "@/components/library/AssignBanner";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
-import Button from "@/components/ui/Button";
+import Button, { type ButtonProps } from "@/components/ui/Button";
 import ButtonRow from "@/components/ui/ButtonRow";
 import Divider from "@/components/ui/Divider";
 import Sheet from "@/components/ui/Sheet";
@@ -19,7 +19,11 @@ import { summarizeImport } from "@/lib/library/import/import-summary";
 import { tracksByIdAtom } from "@/lib/library/track-store";
 import { templatesAtom } from "@/lib/rounds/template-store";
 
-type ImportReportSheetProps = { report: ImportReport; onClose(): void };
+type ImportReportSheetProps = {
+  report: ImportReport;
+  onClose(): void;
+  onChooseAgain(): void;
+};
 
 function getTitle({
   results,
@@ -56,6 +60,7 @@ function getExplanation({
 export default function ImportReportSheet({
   report,
   onClose,
+  onChooseAgain,
 }: ImportReportSheetProps): ReactNode {
   const { store } = useAppContext();
   const hasRounds = useAtomValue(templatesAtom).length > 0;
@@ -66,13 +71,23 @@ export default function ImportReportSheet({
   );
   const { danceCounts, rejections } = summary;
   const explanation = getExplanation(report);
-  const canCreateFirstRound = !hasRounds && danceCounts.length > 0;
+  const hasMusic = report.results.length > rejections.length;
 
   function createRound(): void {
     onClose();
     router.navigate("/rounds/new");
   }
 
+  function getNextStep(): ButtonProps | null {
+    if (!hasMusic) {
+      return { label: "Choose again", onPress: onChooseAgain };
+    }
+    return !hasRounds && danceCounts.length > 0
+      ? { label: "Create round", onPress: createRound }
+      : null;
+  }
+
+  const nextStep = getNextStep();
   return (
     <Sheet title={getTitle(report)} onClose={onClose}>
       {report.failureMessage !== null && (
@@ -85,7 +100,7 @@ export default function ImportReportSheet({
       {explanation !== null && (
         <AppText color="textMuted">{explanation}</AppText>
       )}
-      {report.results.length > 0 && <ImportTotals summary={summary} />}
+      {hasMusic && <ImportTotals summary={summary} />}
       {danceCounts.length > 0 && (
         <>
           <Divider />
@@ -97,12 +112,10 @@ export default function ImportReportSheet({
       <ButtonRow>
         <Button
           label="Done"
-          variant={canCreateFirstRound ? "tonal" : "primary"}
+          variant={nextStep ? "tonal" : "primary"}
           onPress={onClose}
         />
-        {canCreateFirstRound && (
-          <Button label="Create round" onPress={createRound} />
-        )}
+        {nextStep && <Button {...nextStep} />}
       </ButtonRow>
     </Sheet>
   );

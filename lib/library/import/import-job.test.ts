@@ -1,10 +1,13 @@
+import { ActionCancelledError } from "@/lib/errors";
 import {
   cancelImport,
   importJobAtom,
   startImport,
 } from "@/lib/library/import/import-job";
 import { tracksAtom } from "@/lib/library/track-store";
+import { cancelUnlockRequest } from "@/lib/lock/lock-guard";
 import { createAudioFiles } from "@/test/support/import-sources";
+import { enableLock } from "@/test/support/lock";
 import {
   createTestContext,
   type TestContext,
@@ -64,6 +67,20 @@ it("keeps the finished files after a cancel", async () => {
     report: { isCancelled: true, remainingCount: 2 },
   });
   expect(context.store.get(tracksAtom)).toHaveLength(1);
+});
+
+it("opens no picker without the code of a locked library", async () => {
+  await enableLock(context, ["libraryEditing"]);
+  const pickAudioFiles = jest.spyOn(
+    context.services.filePicker,
+    "pickAudioFiles",
+  );
+
+  const importResult = startImport(context, "files");
+  cancelUnlockRequest(context.store);
+
+  await expect(importResult).rejects.toThrow(ActionCancelledError);
+  expect(pickAudioFiles).not.toHaveBeenCalled();
 });
 
 it("keeps the screen on only while it runs", async () => {
