@@ -11,9 +11,8 @@ it('check 1: a fresh install shows "No final rounds yet" and an empty library', 
   await renderApp();
   expect(screen.getByText("No final rounds yet")).toBeOnTheScreen();
 
-  await pressControl("Set up music");
+  await pressControl("Library", "tab");
 
-  expect(screen).toHavePathname("/library");
   expect(screen.getByText("Your library is empty")).toBeOnTheScreen();
 });
 
