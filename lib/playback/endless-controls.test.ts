@@ -12,11 +12,15 @@ import {
   swipeEndless,
   toggleEndlessPause,
 } from "@/lib/playback/endless-controls";
-import { advancePlayback, buildTracks, WALTZ } from "@/test/support/playback";
+import {
+  advancePlayback,
+  buildTracks,
+  installFakeTimers,
+  WALTZ,
+} from "@/test/support/playback";
 import { createTestContext } from "@/test/support/test-context";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 const WALTZES: EndlessSelection = {
   kind: "dance",

@@ -7,11 +7,11 @@ import { buildTrack } from "@/test/support/builders";
 import {
   advancePlayback,
   buildTracks,
+  installFakeTimers,
   startTestRound,
 } from "@/test/support/playback";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 const PASO_DOBLE: Partial<Track> = {
   danceId: "latin-paso-doble",

@@ -13,11 +13,15 @@ import {
   stopPreview,
 } from "@/lib/playback/preview-player";
 import { playSignalPreview } from "@/lib/playback/signal-player";
-import { advancePlayback, TANGO, WALTZ } from "@/test/support/playback";
+import {
+  advancePlayback,
+  installFakeTimers,
+  TANGO,
+  WALTZ,
+} from "@/test/support/playback";
 import { createTestContext } from "@/test/support/test-context";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 async function launch() {
   const context = await createTestContext({ tracks: [WALTZ, TANGO] });

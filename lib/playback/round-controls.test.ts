@@ -19,14 +19,14 @@ import { buildTemplate } from "@/test/support/builders";
 import {
   advancePlayback,
   buildTracks,
+  installFakeTimers,
   startTestRound,
   TANGO,
   WALTZ,
 } from "@/test/support/playback";
 import { createTestContext } from "@/test/support/test-context";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 describe("start", () => {
   it("starts one round on a double call", async () => {

@@ -13,12 +13,12 @@ import {
 import {
   advancePlayback,
   buildTracks,
+  installFakeTimers,
   startTestRound,
 } from "@/test/support/playback";
 import type { TestContext } from "@/test/support/test-context";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 /** Like Android in the background: only status events arrive. */
 function freezeTimers({ services }: TestContext) {

@@ -10,13 +10,13 @@ import {
 import {
   advancePlayback,
   buildTracks,
+  installFakeTimers,
   startTestRound,
   WALTZ,
 } from "@/test/support/playback";
 import { relaunchContext, type TestContext } from "@/test/support/test-context";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 function rejectLogWrites({ services }: TestContext) {
   services.sqliteConnection.exec(`

@@ -5,13 +5,13 @@ import { buildTrack } from "@/test/support/builders";
 import {
   advancePlayback,
   buildTracks,
+  installFakeTimers,
   startTestRound,
   TANGO,
   WALTZ,
 } from "@/test/support/playback";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 describe("rate and volume", () => {
   it("plays at rate 1 with auto tempo off", async () => {
@@ -165,6 +165,15 @@ describe("break tracks", () => {
     await advancePlayback(0.1);
 
     expect([finalVolume, audio.getSoundingTrackId()]).toEqual([1, "tango"]);
+  });
+
+  it("start on time, because they are loaded ahead", async () => {
+    const { audio } = await startWithBreakTracks();
+    audio.loadDelayMs = 2000;
+
+    await advancePlayback(30);
+
+    expect(audio.getSoundingTrackId()).toMatch(/^break-/);
   });
 
   it("play one per break", async () => {

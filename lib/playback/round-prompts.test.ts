@@ -8,13 +8,13 @@ import { editedSettingsAtom } from "@/lib/settings/settings-store";
 import { buildTrack } from "@/test/support/builders";
 import {
   advancePlayback,
+  installFakeTimers,
   startTestRound,
   TANGO,
   WALTZ,
 } from "@/test/support/playback";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 describe("signals", () => {
   const danceSignal = { danceWarnSec: 10, breakWarnSec: null };

@@ -5,12 +5,12 @@ import {
 } from "@/lib/playback/round-atoms";
 import {
   advancePlayback,
+  installFakeTimers,
   startTestRound,
   WALTZ,
 } from "@/test/support/playback";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 it("plays the first dance at once with its full time", async () => {
   const { audio, getDisplayedSec } = await startTestRound();

@@ -12,6 +12,7 @@ import { getScheduledPhase, type Round } from "@/lib/playback/round-plan";
 import { getRate } from "@/lib/playback/session/dance-length";
 import {
   findNextDanceIndex,
+  findPreloadedCue,
   getNotice,
   getRemainingMs,
   type SessionState,
@@ -22,13 +23,14 @@ const ZERO_DISPLAY_MS = 250;
 
 export function createRoundView(round: Round, state: SessionState): RoundView {
   const phase = getScheduledPhase(round, state.phaseIndex);
+  const nextDanceIndex = findNextDanceIndex(state);
   return {
     template: round.template,
     phase,
-    nextDance: round.schedule[findNextDanceIndex(state)]?.dance ?? null,
+    nextDance: round.schedule[nextDanceIndex]?.dance ?? null,
     pauseReason: state.pauseReason,
     track: phase.kind === "dance" ? (state.cue?.track ?? null) : null,
-    nextTrack: state.nextCue?.track ?? null,
+    nextTrack: findPreloadedCue(state, nextDanceIndex)?.track ?? null,
     rate: getRate(state),
     notice: getNotice(state),
   };

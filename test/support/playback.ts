@@ -1,4 +1,6 @@
 /** Helpers for tests that play on Jest's fake timers. */
+import { setImmediate as waitForRealImmediate } from "node:timers/promises";
+
 import type { Track } from "@/lib/library/track";
 import { roundCountdownAtom, roundViewAtom } from "@/lib/playback/round-atoms";
 import { startRound } from "@/lib/playback/round-controls";
@@ -10,17 +12,23 @@ import {
   type TestContext,
 } from "@/test/support/test-context";
 
+/** Runs each test of the calling file on fresh fake timers. */
+export function installFakeTimers() {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.clearAllTimers());
+}
+
 /**
  * Advances the fake timers and lets loads and writes settle after each step.
  * Much faster than `advanceTimersByTimeAsync`, which waits after every timer.
  */
 export async function advancePlayback(durationSec: number, stepMs = 250) {
   let remainingMs = Math.round(durationSec * 1000);
-  await jest.advanceTimersByTimeAsync(0);
+  await waitForRealImmediate();
   while (remainingMs > 0) {
     jest.advanceTimersByTime(Math.min(stepMs, remainingMs));
     remainingMs -= stepMs;
-    await jest.advanceTimersByTimeAsync(0);
+    await waitForRealImmediate();
   }
 }
 

@@ -7,6 +7,7 @@ import {
 } from "@/lib/playback/session/dance-length";
 import {
   isPlaying,
+  listCues,
   type Cue,
   type SessionAction,
   type SessionState,
@@ -27,23 +28,22 @@ export class CuePlayers {
   ) {}
 
   applyState(state: SessionState): void {
-    const { cue, nextCue } = state;
+    const { cue, preloadedCues } = state;
+    const cues = listCues(state);
     for (const [cueId, player] of this.playersByCueId) {
-      if (cueId !== cue?.id && cueId !== nextCue?.id) {
+      if (!cues.some(({ id }) => id === cueId)) {
         player.release();
         this.playersByCueId.delete(cueId);
       }
     }
     if (cue) {
-      this.getPlayer(cue).setOutput(computeOutput(state, cue));
+      this.ensurePlayer(cue).setOutput(computeOutput(state, cue));
     }
-    if (nextCue) {
-      this.getPlayer(nextCue);
-    }
+    preloadedCues.forEach((preloadedCue) => this.ensurePlayer(preloadedCue));
   }
 
   /** Starts the load when `cue` has no player yet. */
-  private getPlayer(cue: Cue): TrackPlayer {
+  private ensurePlayer(cue: Cue): TrackPlayer {
     const player =
       this.playersByCueId.get(cue.id) ??
       new TrackPlayer(this.context.services, {

@@ -3,8 +3,10 @@ import type { Track } from "@/lib/library/track";
 import { fitPhaseToCue } from "@/lib/playback/session/dance-length";
 import type { SessionPhase } from "@/lib/playback/session/plan";
 import {
-  findNextDancePhase,
+  findNextDanceIndex,
+  findPreloadedCue,
   getPhase,
+  isLoading,
   type Cue,
   type SessionState,
 } from "@/lib/playback/session/state";
@@ -28,32 +30,47 @@ function getPlayedIds(
   return state.playedIdsByPoolId[poolId] ?? [];
 }
 
-/** Starts a phase with `preloadedCue`, or else with a track chosen now. */
-export function playOpeningTrack(
-  state: SessionState,
-  preloadedCue: Cue | null,
-): SessionState {
+/** Starts a phase with its preloaded cue, or else with a track chosen now. */
+export function playOpeningTrack(state: SessionState): SessionState {
+  const preloadedCue = findPreloadedCue(state, state.phaseIndex);
+  const openingState = dropPreloadedCues(
+    state,
+    (cue) => cue.phaseIndex <= state.phaseIndex,
+  );
   return preloadedCue
-    ? activateCue(state, preloadedCue)
-    : playTrack(state, chooseOpeningTrack(state, getPhase(state)));
+    ? activateCue(openingState, preloadedCue)
+    : playTrack(openingState, chooseOpeningTrack(state, getPhase(state)));
 }
 
 export function playAnotherTrack(state: SessionState): SessionState {
   return playTrack(state, choosePoolTrack(state, getPhase(state)));
 }
 
-/** Waits for the current load, so that the two do not compete. */
-export function preloadNextDance(state: SessionState): SessionState {
-  if (state.nextCue !== null || state.cue?.isLoaded === false) {
+/** Starts one load at a time, so that none competes with the current track's. */
+export function preloadNextCue(state: SessionState): SessionState {
+  const nextDanceIndex = findNextDanceIndex(state);
+  if (nextDanceIndex === -1 || isLoading(state)) {
     return state;
   }
-  const phase = findNextDancePhase(state);
-  const track = phase && chooseOpeningTrack(state, phase);
-  if (!phase || !track) {
-    return state;
+  for (const phaseIndex of [nextDanceIndex, state.phaseIndex + 1]) {
+    const track = findPreloadedCue(state, phaseIndex)
+      ? null
+      : chooseOpeningTrack(state, getPhase(state, phaseIndex));
+    if (track) {
+      const cue = createCue(state, phaseIndex, track);
+      const preloadedCues = [...state.preloadedCues, cue];
+      return { ...state, preloadedCues, cueCount: cue.id };
+    }
   }
-  const nextCue = createCue(state, phase, track);
-  return { ...state, nextCue, cueCount: nextCue.id };
+  return state;
+}
+
+export function dropPreloadedCues(
+  state: SessionState,
+  isDropped: (cue: Cue) => boolean,
+): SessionState {
+  const preloadedCues = state.preloadedCues.filter((cue) => !isDropped(cue));
+  return { ...state, preloadedCues };
 }
 
 /** Loads the current track into a new player, from its start by default. */
@@ -62,7 +79,7 @@ export function reloadCue(
   track: Track,
   positionSec?: number,
 ): SessionState {
-  const cue = createCue(state, getPhase(state), track);
+  const cue = createCue(state, state.phaseIndex, track);
   return {
     ...state,
     cue: { ...cue, positionSec: positionSec ?? cue.positionSec },
@@ -102,9 +119,8 @@ export function discardTrack(
   state: SessionState,
   trackId: string,
 ): SessionState {
-  const { cue, nextCue } = state;
   const discardedState = {
-    ...state,
+    ...dropPreloadedCues(state, (cue) => cue.track.id === trackId),
     failedTrackIds: [...state.failedTrackIds, trackId],
     tracksByPoolId: filterLists(
       state.tracksByPoolId,
@@ -114,9 +130,8 @@ export function discardTrack(
       state.playedIdsByPoolId,
       (id) => id !== trackId,
     ),
-    nextCue: nextCue?.track.id === trackId ? null : nextCue,
   };
-  return cue?.track.id === trackId
+  return state.cue?.track.id === trackId
     ? playAnotherTrack(closePlay(discardedState, "played"))
     : discardedState;
 }
@@ -154,13 +169,11 @@ function choosePoolTrack(
   });
 }
 
-function createCue(
-  state: SessionState,
-  phase: SessionPhase,
-  track: Track,
-): Cue {
+function createCue(state: SessionState, phaseIndex: number, track: Track): Cue {
+  const phase = getPhase(state, phaseIndex);
   return {
     id: state.cueCount + 1,
+    phaseIndex,
     track,
     baseRate: computeBaseRate(state.plan, phase, track),
     positionSec: computeStartSec(state.plan, phase, track),
@@ -174,11 +187,13 @@ function playTrack(state: SessionState, track: Track | null): SessionState {
     return beginDanceMusic({ ...state, cue: null });
   }
   // The next dance loses a track that plays now, unless it is meant to repeat.
-  const isNextCueTaken =
-    state.nextCue?.track === track && !findNextDancePhase(state)?.repeatsTrack;
-  const nextCue = isNextCueTaken ? null : state.nextCue;
-  const cue = createCue(state, getPhase(state), track);
-  return activateCue({ ...state, nextCue, cueCount: cue.id }, cue);
+  const releasedState = dropPreloadedCues(
+    state,
+    (cue) =>
+      cue.track === track && !getPhase(state, cue.phaseIndex).repeatsTrack,
+  );
+  const cue = createCue(state, state.phaseIndex, track);
+  return activateCue({ ...releasedState, cueCount: cue.id }, cue);
 }
 
 function activateCue(state: SessionState, cue: Cue): SessionState {

@@ -66,7 +66,7 @@ function computeTimeToHighlightEndSec(
 }
 
 /** Returns the real time until `cue` reaches `positionSec` in its file. */
-export function computeTimeToPositionSec(
+function computeTimeToPositionSec(
   state: SessionState,
   cue: Cue,
   positionSec: number,

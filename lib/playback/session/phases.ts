@@ -9,6 +9,7 @@ import {
   getPhase,
   getRemainingMs,
   isPlaying,
+  listCues,
   type SessionState,
 } from "@/lib/playback/session/state";
 
@@ -35,23 +36,25 @@ export function enterPhase(
   if (!phase) {
     return endSession(state, "completed");
   }
-  const isDance = phase.kind === "dance";
-  const enteredState = {
+  return playOpeningTrack({
     ...closePlay(state, "played"),
     ...INITIAL_PHASE_STATE,
     phaseIndex,
     phaseDurationMs: phase.durationSec * 1000,
-    isAwaitingMusic: isDance,
-    nextCue: isDance ? null : state.nextCue,
-  };
-  return playOpeningTrack(enteredState, isDance ? state.nextCue : null);
+    isAwaitingMusic: phase.kind === "dance",
+  });
 }
 
 export function endSession(
   state: SessionState,
   status: "completed" | "aborted",
 ): SessionState {
-  return { ...closePlay(state, "played"), status, cue: null, nextCue: null };
+  return {
+    ...closePlay(state, "played"),
+    status,
+    cue: null,
+    preloadedCues: [],
+  };
 }
 
 export function advanceTime(state: SessionState, nowMs: number): SessionState {
@@ -67,10 +70,8 @@ export function advanceTime(state: SessionState, nowMs: number): SessionState {
 }
 
 export function discardTimedOutLoad(state: SessionState): SessionState {
-  const timedOutCue = [state.cue, state.nextCue].find(
-    (cue) =>
-      cue?.isLoaded === false &&
-      state.nowMs - cue.requestedAtMs > LOAD_TIMEOUT_MS,
+  const timedOutCue = listCues(state).find(
+    (cue) => !cue.isLoaded && state.nowMs - cue.requestedAtMs > LOAD_TIMEOUT_MS,
   );
   return timedOutCue && isPlaying(state)
     ? discardTrack(state, timedOutCue.track.id)

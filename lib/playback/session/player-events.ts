@@ -11,6 +11,7 @@ import {
   getPhase,
   getRemainingMs,
   isPlaying,
+  listCues,
   type SessionState,
 } from "@/lib/playback/session/state";
 
@@ -20,13 +21,14 @@ export function handleCueLoaded(
   state: SessionState,
   cueId: number,
 ): SessionState {
-  const { cue, nextCue } = state;
+  const { cue } = state;
   if (cue?.id === cueId) {
     return beginDanceMusic({ ...state, cue: { ...cue, isLoaded: true } });
   }
-  return nextCue?.id === cueId
-    ? { ...state, nextCue: { ...nextCue, isLoaded: true } }
-    : state;
+  const preloadedCues = state.preloadedCues.map((other) =>
+    other.id === cueId ? { ...other, isLoaded: true } : other,
+  );
+  return { ...state, preloadedCues };
 }
 
 export function handleCueFinished(
@@ -51,11 +53,11 @@ export function handleCueFailed(
   state: SessionState,
   cueId: number,
 ): SessionState {
-  const { cue, nextCue } = state;
+  const { cue } = state;
   if (cue?.id === cueId && cue.isLoaded && isPlaying(state)) {
     const reloadedState = reloadCue(state, cue.track, cue.positionSec);
     return { ...reloadedState, pauseReason: "playerError" };
   }
-  const failedCue = [cue, nextCue].find((candidate) => candidate?.id === cueId);
+  const failedCue = listCues(state).find(({ id }) => id === cueId);
   return failedCue ? discardTrack(state, failedCue.track.id) : state;
 }

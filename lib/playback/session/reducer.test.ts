@@ -7,6 +7,7 @@ import {
 import {
   getPhase,
   getRemainingMs,
+  listCues,
   listPlays,
   type SessionAction,
   type SessionState,
@@ -83,12 +84,10 @@ function createAction(...actions: SessionAction[]) {
 
 /** Addresses one of the latest cues, which may have been replaced already. */
 function createCueAction(type: "cueLoaded" | "cueFinished" | "cueFailed") {
-  return fc
-    .nat(2)
-    .map((age): ActionFactory => (state) => ({
-      type,
-      cueId: state.cueCount - age,
-    }));
+  return fc.nat(2).map((age): ActionFactory => (state) => ({
+    type,
+    cueId: state.cueCount - age,
+  }));
 }
 
 const stepArbitrary = fc.record({
@@ -154,8 +153,9 @@ it("never changes after its final status", () => {
 
 it("holds no cue and no open log item after its final status", () => {
   assertForEachTransition(
-    ({ status, cue, nextCue, openPlay }) =>
-      status === "running" || !(cue ?? nextCue ?? openPlay),
+    (state) =>
+      state.status === "running" ||
+      (listCues(state).length === 0 && state.openPlay === null),
   );
 });
 

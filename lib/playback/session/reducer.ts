@@ -1,5 +1,5 @@
 /** The pure rules of a round or an Endless session. */
-import { preloadNextDance } from "@/lib/playback/session/cues";
+import { preloadNextCue } from "@/lib/playback/session/cues";
 import {
   advanceTime,
   announceIfDue,
@@ -48,7 +48,7 @@ export function createSessionState(
     phaseIndex: 0,
     phaseDurationMs: 0,
     isAwaitingMusic: false,
-    nextCue: null,
+    preloadedCues: [],
     cueCount: 0,
     tracksByPoolId: plan.tracksByPoolId,
     playedIdsByPoolId: {},
@@ -82,7 +82,7 @@ function applyAutomaticRules(state: SessionState): SessionState {
     state.openPlay?.outcome === "noMusic" && state.phaseDurationMs === Infinity;
   return hasNothingToRun
     ? endSession(state, "completed")
-    : preloadNextDance(announceIfDue(state));
+    : preloadNextCue(announceIfDue(state));
 }
 
 function applyAction(state: SessionState, action: SessionAction): SessionState {

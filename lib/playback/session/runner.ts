@@ -14,6 +14,7 @@ import {
 } from "@/lib/playback/session/reducer";
 import {
   getPhase,
+  isLoading,
   isPlaying,
   type EventStamp,
   type SessionAction,
@@ -149,9 +150,9 @@ export class SessionRunner {
 
   /** Waits until no load is pending, so that a run of failures is one write. */
   private storeFailedTracks(): void {
-    const { cue, nextCue, failedTrackIds } = this.state;
-    const isLoading = cue?.isLoaded === false || nextCue?.isLoaded === false;
-    if (!isLoading && failedTrackIds.length > this.storedFailureCount) {
+    const { failedTrackIds } = this.state;
+    const hasNewFailures = failedTrackIds.length > this.storedFailureCount;
+    if (hasNewFailures && !isLoading(this.state)) {
       const trackIds = failedTrackIds.slice(this.storedFailureCount);
       this.storedFailureCount = failedTrackIds.length;
       setTracksMissing(this.context, trackIds, true);

@@ -9,6 +9,7 @@ import type { SessionPhase, SessionPlan } from "@/lib/playback/session/plan";
 /** One load of one track. The runner keeps a player for each `id`. */
 export type Cue = {
   id: number;
+  phaseIndex: number;
   track: Track;
   /** The rate before any manual tempo step. */
   baseRate: number;
@@ -49,8 +50,8 @@ export type SessionState = {
   rateOffset: number;
 
   cue: Cue | null;
-  /** Loaded ahead for the next dance. */
-  nextCue: Cue | null;
+  /** Loaded ahead for the next dance and for the break before it. */
+  preloadedCues: readonly Cue[];
   cueCount: number;
   /** The plan's pools without the tracks in `failedTrackIds`. */
   tracksByPoolId: SessionPlan["tracksByPoolId"];
@@ -81,8 +82,11 @@ export type EventStamp = { nowMs: number; randomFraction: number };
 
 export type SessionEvent = SessionAction & EventStamp;
 
-export function getPhase({ plan, phaseIndex }: SessionState): SessionPhase {
-  const phase = plan.phases[phaseIndex];
+export function getPhase(
+  state: SessionState,
+  phaseIndex = state.phaseIndex,
+): SessionPhase {
+  const phase = state.plan.phases[phaseIndex];
   if (!phase) {
     throw new RangeError(`phaseIndex ${phaseIndex} is outside the plan.`);
   }
@@ -98,8 +102,19 @@ export function findNextDanceIndex({ plan, phaseIndex }: SessionState): number {
   );
 }
 
-export function findNextDancePhase(state: SessionState): SessionPhase | null {
-  return state.plan.phases[findNextDanceIndex(state)] ?? null;
+export function findPreloadedCue(
+  { preloadedCues }: SessionState,
+  phaseIndex: number,
+): Cue | null {
+  return preloadedCues.find((cue) => cue.phaseIndex === phaseIndex) ?? null;
+}
+
+export function listCues({ cue, preloadedCues }: SessionState): readonly Cue[] {
+  return cue ? [cue, ...preloadedCues] : preloadedCues;
+}
+
+export function isLoading(state: SessionState): boolean {
+  return listCues(state).some((cue) => !cue.isLoaded);
 }
 
 export function getRemainingMs(state: SessionState): number {

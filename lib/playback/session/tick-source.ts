@@ -45,7 +45,7 @@ export class TickSource {
         )
       : null;
     store.set(runningTickSourceAtom, isRunning ? this : null);
-    getKeepAlivePlayer(this.context).setOutput(
+    ensureKeepAlivePlayer(this.context).setOutput(
       isRunning ? { isPlaying: true, volume: 1, rate: 1 } : SILENT_OUTPUT,
     );
   }
@@ -53,12 +53,12 @@ export class TickSource {
   setLockScreenMetadata(metadata: LockScreenMetadata): void {
     if (!haveEqualFields(this.metadata, metadata)) {
       this.metadata = metadata;
-      getKeepAlivePlayer(this.context).setLockScreenMetadata(metadata);
+      ensureKeepAlivePlayer(this.context).setLockScreenMetadata(metadata);
     }
   }
 }
 
-function getKeepAlivePlayer(context: AppContext): TrackPlayer {
+function ensureKeepAlivePlayer(context: AppContext): TrackPlayer {
   const player =
     context.store.get(keepAlivePlayerAtom) ??
     new TrackPlayer(context.services, {

@@ -3,6 +3,7 @@ import type { PauseReason } from "@/lib/playback/playback-status";
 import { clampManualRate, RATE_STEP } from "@/lib/playback/rate";
 import {
   closePlay,
+  dropPreloadedCues,
   getPoolTracks,
   playAnotherTrack,
   reloadCue,
@@ -11,14 +12,13 @@ import { fitPhaseToCue, getRate } from "@/lib/playback/session/dance-length";
 import { enterPhase } from "@/lib/playback/session/phases";
 import {
   findNextDanceIndex,
-  findNextDancePhase,
   getPhase,
   type SessionState,
 } from "@/lib/playback/session/state";
 
 const DOUBLE_TAP_WINDOW_MS = 500;
 const NOTICE_DURATION_MS = 3000;
-export const BREAK_EXTENSION_SEC = 15;
+const BREAK_EXTENSION_SEC = 15;
 
 /**
  * Resumes after a button that then disappears. The second tap of a double tap
@@ -117,11 +117,11 @@ function skipTrack(state: SessionState): SessionState {
     const onlyTrackNoticeUntilMs = state.nowMs + NOTICE_DURATION_MS;
     return { ...state, onlyTrackNoticeUntilMs };
   }
-  const skippedState = {
-    ...closePlay(state, "skipped"),
-    // A heat that shares this track follows it to the new one.
-    nextCue: findNextDancePhase(state)?.repeatsTrack ? null : state.nextCue,
-  };
+  // A heat that shares this track follows it to the new one.
+  const skippedState = dropPreloadedCues(
+    closePlay(state, "skipped"),
+    (cue) => getPhase(state, cue.phaseIndex).repeatsTrack,
+  );
   return playAnotherTrack(
     phase.lengthMode === "fixed" ? skippedState : rewindCountdown(skippedState),
   );
