@@ -219,6 +219,8 @@ it("ends the longest schedule without drift or a leaked player", async () => {
     prepare(testContext) {
       freezeTimers(testContext);
       testContext.services.audioSystem.statusIntervalMs = tickIntervalMs;
+      // Writing 62 hours of log checkpoints would take most of the test's time.
+      testContext.database.runTransaction = async () => undefined;
     },
   });
   const durationSec = computeScheduleDurationSec(buildRoundSchedule(template));
