@@ -57,7 +57,7 @@ export default function LockGuard({
           <StateView
             artwork="lock-outline"
             title={LOCKED_TITLES[area]}
-            message="Enter the code to go on. Starting a round never needs it."
+            message="You can still start rounds without the code."
           >
             <Button label="Enter code" icon="dialpad" onPress={openKeypad} />
           </StateView>

@@ -31,7 +31,7 @@ export default function SettingsScreen(): ReactNode {
               icon="lock-outline"
               tone="info"
               text="Changes need the code."
-              action={{ label: "Enter code", onPress: unlock.run }}
+              action={{ label: "Unlock", onPress: unlock.run }}
             />
           )
         }

@@ -33,3 +33,16 @@ export async function setLockCode(page: Page, code: string) {
   await clickButton(page, "Back");
   return recoveryCode;
 }
+
+/** Reports one moment in the background, which ends every unlock. */
+export async function leaveApp(page: Page) {
+  await page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+}

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { setLockCode, typeCode } from "./keypad";
+import { leaveApp, setLockCode, typeCode } from "./keypad";
 import { clickButton, openPreview, test } from "./preview";
 
 const CODE = "4711";
@@ -74,4 +74,19 @@ test("the recovery code removes the lock", async ({ page }) => {
   await clickButton(page, "Remove lock");
 
   await expect(page.getByText("The lock is off")).toBeVisible();
+});
+
+test("leaving the app locks the editor and keeps its edits", async ({
+  page,
+}) => {
+  await page.goto("/rounds/new");
+  await typeCode(page, CODE);
+  await getEditorNameField(page).fill("Tuesday squad");
+
+  await leaveApp(page);
+  await expect(getEditorNameField(page)).toBeHidden();
+
+  await clickButton(page, "Enter code");
+  await typeCode(page, CODE);
+  await expect(getEditorNameField(page)).toHaveValue("Tuesday squad");
 });

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 
 import {
   clickDigits,
+  leaveApp,
   openLockSettings,
   setLockCode,
   typeCode,
@@ -95,10 +96,22 @@ test("entering the code", async ({ page }) => {
 test("blocked entry", async ({ page }) => {
   await openPreview(page, "fresh");
   await setLockCode(page, CODE);
-  await clickButton(page, "Enter code");
+  await clickButton(page, "Unlock");
   for (const wrongCode of "12345") {
     await typeCode(page, wrongCode);
   }
   await expect(page.getByRole("timer")).toBeVisible();
   await captureScreen(page, "lock-blocked");
+});
+
+test("the keypad over another sheet", async ({ page }) => {
+  await openPreview(page, "fresh");
+  await setLockCode(page, CODE);
+  await clickButton(page, /Dances/);
+  await typeCode(page, CODE);
+  await clickButton(page, /Quickstep/);
+  await leaveApp(page);
+  await clickButton(page, "Save");
+  await clickDigits(page, "4");
+  await captureScreen(page, "lock-keypad-over-sheet");
 });
