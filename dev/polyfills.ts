@@ -11,3 +11,14 @@ document.head.insertAdjacentHTML(
   "beforeend",
   "<style>[role=dialog], [role=dialog] > div { overflow: clip !important; }</style>",
 );
+
+// expo-audio drops the promise of `play()`, which a browser rejects when a pause
+// arrives before the sound has started. On a phone that is not an error.
+const playMedia = HTMLMediaElement.prototype.play;
+HTMLMediaElement.prototype.play = function playUnlessAborted() {
+  return playMedia.call(this).catch((error: DOMException) => {
+    if (error.name !== "AbortError") {
+      throw error;
+    }
+  });
+};
