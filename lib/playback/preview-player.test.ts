@@ -23,13 +23,13 @@ import { createTestContext } from "@/test/support/test-context";
 
 installFakeTimers();
 
-async function launch() {
+async function launchApp() {
   const context = await createTestContext({ tracks: [WALTZ, TANGO] });
   return { context, store: context.store, audio: context.services.audioSystem };
 }
 
 async function startPreview(startSec?: number) {
-  const app = await launch();
+  const app = await launchApp();
   await playPreview(app.context, "waltz", startSec);
   await advancePlayback(0);
   return app;
@@ -69,7 +69,7 @@ it("seeks while playing", async () => {
 });
 
 it("plays from a position that was set before the first play", async () => {
-  const { context, audio } = await launch();
+  const { context, audio } = await launchApp();
   seekPreview(context, "waltz", 90);
 
   await playPreview(context, "waltz");
@@ -124,7 +124,7 @@ it("stays paused after a call", async () => {
 });
 
 it("marks an absent file missing and says so", async () => {
-  const { context, store } = await launch();
+  const { context, store } = await launchApp();
   context.services.fileStore.files.clear();
 
   await playPreview(context, "waltz");
@@ -143,7 +143,7 @@ it("stops when its track is deleted", async () => {
 });
 
 it("stays silent when it is stopped during its start", async () => {
-  const { context, store, audio } = await launch();
+  const { context, store, audio } = await launchApp();
 
   const start = playPreview(context, "waltz");
   stopPreview(context);
@@ -181,7 +181,7 @@ it("gives way to the Endless Player", async () => {
 });
 
 it("stops the Endless Player", async () => {
-  const { context, store, audio } = await launch();
+  const { context, store, audio } = await launchApp();
   await startEndless(context, {
     kind: "track",
     trackId: "tango",
@@ -199,7 +199,7 @@ it("stops the Endless Player", async () => {
 });
 
 it("plays a signal preview once and releases its player", async () => {
-  const { context, audio } = await launch();
+  const { context, audio } = await launchApp();
 
   await playSignalPreview(context, "woodblock");
   await advancePlayback(1);

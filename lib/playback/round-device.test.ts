@@ -60,6 +60,15 @@ describe("in the background", () => {
   });
 });
 
+it("plays on with the timer alone when the keep-alive player fails", async () => {
+  const { audio } = await startTestRound();
+
+  audio.getLockScreenPlayer()?.fail();
+  await advancePlayback(40);
+
+  expect(audio.getSoundingTrackId()).toBe("tango");
+});
+
 describe("the lock screen", () => {
   it.each([
     [1, { title: "Waltz", subtitle: "waltz" }],
