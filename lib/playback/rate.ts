@@ -4,8 +4,8 @@ import { clamp } from "@/lib/math";
 
 const MIN_AUTO_RATE = 0.92;
 const MAX_AUTO_RATE = 1.08;
-export const MIN_MANUAL_RATE = 0.75;
-export const MAX_MANUAL_RATE = 1.25;
+const MIN_MANUAL_RATE = 0.75;
+const MAX_MANUAL_RATE = 1.25;
 export const RATE_STEP = 0.01;
 
 /** Returns `null` for a tempo that is unknown or awaits the user's review. */
