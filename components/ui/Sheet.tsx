@@ -39,7 +39,7 @@ export default function Sheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sideMargin = Math.max(
     insets.left,
     insets.right,
@@ -78,7 +78,14 @@ export default function Sheet({
         style={{ marginHorizontal: sideMargin }}
       >
         {isList ? (
-          <View style={[styles.list, { paddingBottom: insets.bottom }]}>
+          // The sheet has no height until it is measured. Without `maxHeight`, a
+          // list would mount all of its rows in that first layout.
+          <View
+            style={[
+              styles.list,
+              { maxHeight: height, paddingBottom: insets.bottom },
+            ]}
+          >
             {header}
             {children}
           </View>
