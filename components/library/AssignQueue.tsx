@@ -1,14 +1,18 @@
 import { useState, type ReactNode } from "react";
 
+import { useAction } from "@/components/hooks/use-action";
 import { useAppContext } from "@/components/hooks/use-app-context";
+import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
 import AssignStep from "@/components/library/AssignStep";
 import { returnToLibrary } from "@/components/library/navigation";
 import { useTrack } from "@/components/library/use-track";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
 import type { AppStore } from "@/lib/app-context";
+import type { DanceId } from "@/lib/dances/catalog";
 import { formatCount } from "@/lib/format";
 import { sortByName } from "@/lib/library/search-text";
+import { assignDance } from "@/lib/library/track-edits";
 import { undecidedTracksAtom } from "@/lib/library/track-status";
 
 /** Steps through the tracks that were undecided when it was mounted. */
@@ -17,6 +21,15 @@ export default function AssignQueue(): ReactNode {
   const [trackIds] = useState(() => getQueueTrackIds(store));
   const [index, setIndex] = useState(0);
   const track = useTrack(trackIds[index]);
+  const isDoubleTap = useDoubleTapCheck();
+  const assign = useAction(
+    async (context, trackId: string, danceId: DanceId | null) => {
+      if (!isDoubleTap()) {
+        await assignDance(context, [trackId], danceId);
+        setIndex(index + 1);
+      }
+    },
+  );
 
   if (track) {
     return (
@@ -25,6 +38,7 @@ export default function AssignQueue(): ReactNode {
         track={track}
         index={index}
         stepCount={trackIds.length}
+        onAssign={(danceId) => assign.run(track.id, danceId)}
         onIndexChange={setIndex}
       />
     );

@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
-import { useAppContext } from "@/components/hooks/use-app-context";
 import DanceGrid from "@/components/library/DanceGrid";
 import PreviewCard from "@/components/library/PreviewCard";
 import AppText from "@/components/ui/AppText";
@@ -15,19 +14,17 @@ import ScreenContent from "@/components/ui/ScreenContent";
 import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
 import { formatInteger } from "@/lib/format";
 import type { Track } from "@/lib/library/track";
-import { assignDance } from "@/lib/library/track-edits";
 import { playPreview } from "@/lib/playback/preview-player";
 import { SPACING } from "@/lib/theme";
 
 /** The preview starts after the intro, where the rhythm can be heard. */
 const PREVIEW_START_FRACTION = 0.2;
-/** The second tap of a double tap would otherwise assign the next track. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 type AssignStepProps = {
   track: Track;
   index: number;
   stepCount: number;
+  onAssign(danceId: DanceId | null): void;
   onIndexChange(index: number): void;
 };
 
@@ -35,16 +32,9 @@ export default function AssignStep({
   track,
   index,
   stepCount,
+  onAssign,
   onIndexChange,
 }: AssignStepProps): ReactNode {
-  const { clock } = useAppContext().services;
-  const [mountTimeMs] = useState(() => clock.getMonotonicMs());
-  const assign = useAction(async (context, danceId: DanceId | null) => {
-    if (clock.getMonotonicMs() - mountTimeMs >= DOUBLE_TAP_INTERVAL_MS) {
-      await assignDance(context, [track.id], danceId);
-      onIndexChange(index + 1);
-    }
-  });
   const play = useAction((context) =>
     playPreview(context, track.id, track.durationSec * PREVIEW_START_FRACTION),
   );
@@ -84,16 +74,16 @@ export default function AssignStep({
           text={`The title suggests ${formatDanceName(track.danceId)}.`}
           action={{
             label: "That's right",
-            onPress: () => assign.run(track.danceId),
+            onPress: () => onAssign(track.danceId),
           }}
         />
       )}
       <Card style={styles.dances}>
-        <DanceGrid selectedId={track.danceId} onSelect={assign.run} />
+        <DanceGrid selectedId={track.danceId} onSelect={onAssign} />
         <Button
           label="Not dance music"
           variant="tonal"
-          onPress={() => assign.run(null)}
+          onPress={() => onAssign(null)}
         />
       </Card>
     </ScreenContent>

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
-import AssignDanceSheet from "@/components/library/AssignDanceSheet";
 import { useEdit } from "@/components/hooks/use-edit";
+import AssignDanceSheet from "@/components/library/AssignDanceSheet";
 import Banner from "@/components/ui/Banner";
 import PressableRow from "@/components/ui/PressableRow";
 import RatingRow from "@/components/ui/RatingRow";

@@ -1,10 +1,11 @@
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAction } from "@/components/hooks/use-action";
+import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
 import CardList from "@/components/library/CardList";
 import { openTrack } from "@/components/library/navigation";
 import TrackRow from "@/components/library/TrackRow";
-import { useEdit } from "@/components/hooks/use-edit";
 import { useTrackQuery } from "@/components/library/use-track-query";
 import IconButton from "@/components/ui/IconButton";
 import SectionLabel from "@/components/ui/SectionLabel";
@@ -33,7 +34,12 @@ export default function PlaylistTracks({
     [id],
   );
   const tracks = useTrackQuery(query);
-  const removeTracks = useEdit(removeTracksFromPlaylist);
+  const isDoubleTap = useDoubleTapCheck();
+  const removal = useAction(async (context, trackId: string) => {
+    if (!isDoubleTap()) {
+      await removeTracksFromPlaylist(context, id, [trackId]);
+    }
+  });
   const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
 
   return (
@@ -55,7 +61,7 @@ export default function PlaylistTracks({
             icon="minus-circle-outline"
             variant="plain"
             label={`Remove ${track.title}`}
-            onPress={() => removeTracks(id, [track.id])}
+            onPress={() => removal.run(track.id)}
           />
         </View>
       )}

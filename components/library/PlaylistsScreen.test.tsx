@@ -79,6 +79,15 @@ it("removes a track", async () => {
   expect(getListedTitles()).toEqual(["Brisa"]);
 });
 
+it("keeps the row that moves under the finger in a double tap", async () => {
+  await openPlaylist();
+
+  await pressControl("Remove Alba");
+  await pressControl("Remove Brisa");
+
+  expect(getListedTitles()).toEqual(["Brisa"]);
+});
+
 it("names the rounds that use a playlist before deleting it", async () => {
   await openPlaylist();
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
@@ -26,6 +26,7 @@ export default function TapTempoPad({
   const colors = useColors();
   const { clock, haptics } = useAppContext().services;
   const [tapTimesMs, setTapTimesMs] = useState<number[]>([]);
+  const touchDownMsRef = useRef<number | null>(null);
   const bpm = computeTappedBpm(tapTimesMs);
   const bpmText = bpm === null ? null : formatTempo(bpm, null, "beats");
   const save = useAction(async (context, tappedBpm: number) => {
@@ -33,8 +34,10 @@ export default function TapTempoPad({
     setTapTimesMs([]);
   });
 
+  /** A screen reader presses without a touch-down. A scroll never presses. */
   function recordTap(): void {
-    const timeMs = clock.getMonotonicMs();
+    const timeMs = touchDownMsRef.current ?? clock.getMonotonicMs();
+    touchDownMsRef.current = null;
     haptics.playEffect("tap");
     setTapTimesMs((timesMs) => appendTap(timesMs, timeMs));
   }
@@ -47,9 +50,10 @@ export default function TapTempoPad({
         aria-label="Tap tempo"
         accessibilityHint="Tap on every beat"
         accessibilityValue={{ text: bpmText ?? undefined }}
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={recordTap}
-        onPressIn={recordTap}
+        onPressIn={() => {
+          touchDownMsRef.current = clock.getMonotonicMs();
+        }}
+        onPress={recordTap}
         style={({ pressed }) => [
           styles.pad,
           {
@@ -101,7 +105,7 @@ function formatHint(tapCount: number, bpm: number | null): string {
   }
   return bpm === null
     ? "Too fast. Tap once a beat."
-    : `${tapCount} taps · more make it more exact`;
+    : `${tapCount} taps · keep going or save`;
 }
 
 const styles = StyleSheet.create({

@@ -25,10 +25,14 @@ export default function TempoReadout({
       </View>
     );
   }
+  // A measurement is not exact enough for a decimal.
+  const isMeasured = ["detected", "tapped"].includes(track.bpmSource);
   return (
     <>
       <View accessible style={styles.readout}>
-        <AppText variant="largeNumber">{roundToDecimals(track.bpm, 1)}</AppText>
+        <AppText variant="largeNumber">
+          {roundToDecimals(track.bpm, isMeasured ? 0 : 1)}
+        </AppText>
         <AppText variant="rowTitle">BPM</AppText>
         {dance && (
           <AppText variant="secondary">

@@ -31,10 +31,11 @@ async function submitTempo(text) {
 
 async function dragSlider(label, value, isReleased = true) {
   const slider = screen.getByLabelText(label);
-  fireEvent(slider, "slidingStart", value);
-  fireEvent(slider, "valueChange", value);
+  const offset = value - slider.props["aria-valuemin"];
+  fireEvent(slider, "slidingStart", offset);
+  fireEvent(slider, "valueChange", offset);
   if (isReleased) {
-    fireEvent(slider, "slidingComplete", value);
+    fireEvent(slider, "slidingComplete", offset);
   }
   await flushPendingWork();
 }
@@ -83,6 +84,19 @@ describe("tempo", () => {
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it("measures from touch-down times, whenever the finger lifts", async () => {
+    await renderTrack();
+
+    for (const holdMs of [50, 200, 100, 400]) {
+      fireEvent(screen.getByLabelText("Tap tempo"), "pressIn");
+      await advanceTime(holdMs);
+      await pressControl("Tap tempo");
+      await advanceTime(600 - holdMs);
+    }
+
+    expect(screen.getByText("100 BPM")).toBeOnTheScreen();
   });
 
   it("stores a typed tempo with a decimal comma", async () => {
@@ -192,7 +206,7 @@ it("stores the volume correction when the slider is released", async () => {
 it("stores a volume correction from a screen reader", async () => {
   const services = await renderTrack();
 
-  fireEvent(screen.getByLabelText("Volume correction"), "valueChange", 0.5);
+  fireEvent(screen.getByLabelText("Volume correction"), "valueChange", 6.5);
   await flushPendingWork();
 
   await expectStoredTrack(services, { gainCorrectionDb: 0.5 });

@@ -46,6 +46,7 @@ export default function Chip({
         <View
           style={[
             styles.pill,
+            trailingIcon && styles.pillWithIcon,
             {
               backgroundColor: pressed ? colors.border : backgroundColor,
               borderColor: isSelected ? colors.primary : colors.border,
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
+  pillWithIcon: { gap: 0, paddingRight: SPACING.sm },
   label: { flexShrink: 1 },
 });

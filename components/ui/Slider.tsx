@@ -42,9 +42,9 @@ export default function Slider({
       aria-valuetext={valueText}
       tapToSeek
       disabled={isDisabled}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
+      // The library reads a value of 0 as absent, so its range starts at 0.
+      value={value - min}
+      maximumValue={max - min}
       step={step}
       minimumTrackTintColor={colors.primary}
       maximumTrackTintColor={colors.controlBorder}
@@ -52,12 +52,12 @@ export default function Slider({
       onSlidingStart={() => {
         isDraggingRef.current = true;
       }}
-      onValueChange={(newValue) =>
-        isDraggingRef.current ? onDrag(newValue) : onCommit(newValue)
+      onValueChange={(offset) =>
+        isDraggingRef.current ? onDrag(min + offset) : onCommit(min + offset)
       }
-      onSlidingComplete={(newValue) => {
+      onSlidingComplete={(offset) => {
         isDraggingRef.current = false;
-        onCommit(newValue);
+        onCommit(min + offset);
       }}
       style={styles.slider}
     />

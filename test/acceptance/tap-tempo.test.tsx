@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildTrack } from "@/test/support/builders";
 import { readStoredTracks } from "@/test/support/library-screens";
@@ -16,7 +16,7 @@ it('check 9: eight taps 0.5 s apart show 120 BPM, and Save stores "tapped"', asy
   await pressControl(/^Media Noche/);
 
   for (let tapCount = 0; tapCount < 8; tapCount++) {
-    fireEvent(screen.getByRole("button", { name: "Tap tempo" }), "pressIn");
+    await pressControl("Tap tempo");
     await advanceTime(500);
   }
   expect(screen.getByText("120 BPM")).toBeOnTheScreen();
