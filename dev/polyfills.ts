@@ -1,4 +1,11 @@
-import { TextInput } from "react-native";
+import { Appearance, TextInput } from "react-native";
+
+// Chromium drops a media query's change event when `matches` is read before it
+// fires, as any render does. So reads use another query than the listeners.
+const darkSchemeQuery = matchMedia("(prefers-color-scheme: dark)");
+Object.assign(Appearance, {
+  getColorScheme: () => (darkSchemeQuery.matches ? "dark" : "light"),
+});
 
 // BottomSheetTextInput calls this on blur; react-native-web does not define it.
 Object.assign(TextInput.State, {
