@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
+import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import DanceGrid from "@/components/library/DanceGrid";
 import PreviewCard from "@/components/library/PreviewCard";
 import AppText from "@/components/ui/AppText";
@@ -11,6 +12,7 @@ import Card from "@/components/ui/Card";
 import IconButton from "@/components/ui/IconButton";
 import ProgressBar from "@/components/ui/ProgressBar";
 import ScreenContent from "@/components/ui/ScreenContent";
+import SplitView from "@/components/ui/SplitView";
 import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
 import { formatInteger } from "@/lib/format";
 import type { Track } from "@/lib/library/track";
@@ -35,6 +37,8 @@ export default function AssignStep({
   onAssign,
   onIndexChange,
 }: AssignStepProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const isSplit = useIsWideLayout() && width > height;
   const play = useAction((context) =>
     playPreview(context, track.id, track.durationSec * PREVIEW_START_FRACTION),
   );
@@ -45,48 +49,56 @@ export default function AssignStep({
   });
   useEffect(() => startPreview(), []);
 
+  const danceCard = (
+    <Card style={styles.dances}>
+      <DanceGrid selectedId={track.danceId} onSelect={onAssign} />
+      <Button
+        label="Not dance music"
+        variant="tonal"
+        onPress={() => onAssign(null)}
+      />
+    </Card>
+  );
+
   return (
-    <ScreenContent>
-      <View style={styles.progressRow}>
-        <IconButton
-          icon="skip-previous"
-          label="Previous track"
-          isDisabled={index === 0}
-          onPress={() => onIndexChange(index - 1)}
-        />
-        <View style={styles.progress}>
-          <AppText variant="label" color="textMuted" aria-live="polite">
-            Track {formatInteger(index + 1)} of {formatInteger(stepCount)}
-          </AppText>
-          <ProgressBar label="Tracks sorted" fraction={index / stepCount} />
+    <SplitView
+      detail={isSplit ? <ScreenContent>{danceCard}</ScreenContent> : null}
+    >
+      <ScreenContent>
+        <View style={styles.progressRow}>
+          <IconButton
+            icon="skip-previous"
+            label="Previous track"
+            isDisabled={index === 0}
+            onPress={() => onIndexChange(index - 1)}
+          />
+          <View style={styles.progress}>
+            <AppText variant="label" color="textMuted" aria-live="polite">
+              Track {formatInteger(index + 1)} of {formatInteger(stepCount)}
+            </AppText>
+            <ProgressBar label="Tracks sorted" fraction={index / stepCount} />
+          </View>
+          <Button
+            label="Skip"
+            icon="skip-next"
+            variant="outlined"
+            onPress={() => onIndexChange(index + 1)}
+          />
         </View>
-        <Button
-          label="Skip"
-          icon="skip-next"
-          variant="outlined"
-          onPress={() => onIndexChange(index + 1)}
-        />
-      </View>
-      <PreviewCard track={track} />
-      {track.needsDanceReview && track.danceId && (
-        <Banner
-          icon="help-circle-outline"
-          text={`The title suggests ${formatDanceName(track.danceId)}.`}
-          action={{
-            label: "That's right",
-            onPress: () => onAssign(track.danceId),
-          }}
-        />
-      )}
-      <Card style={styles.dances}>
-        <DanceGrid selectedId={track.danceId} onSelect={onAssign} />
-        <Button
-          label="Not dance music"
-          variant="tonal"
-          onPress={() => onAssign(null)}
-        />
-      </Card>
-    </ScreenContent>
+        <PreviewCard track={track} />
+        {track.needsDanceReview && track.danceId && (
+          <Banner
+            icon="help-circle-outline"
+            text={`The title suggests ${formatDanceName(track.danceId)}.`}
+            action={{
+              label: "That's right",
+              onPress: () => onAssign(track.danceId),
+            }}
+          />
+        )}
+        {!isSplit && danceCard}
+      </ScreenContent>
+    </SplitView>
   );
 }
 

@@ -34,7 +34,7 @@ export default function TrackDetail({
         <Banner
           icon="file-alert-outline"
           tone="error"
-          text={`The file is missing. Import “${track.sourcePath}” again, and your edits stay.`}
+          text={`The file is missing. Import it again and your edits stay.\n${track.sourcePath}`}
           action={{ label: "Import", onPress: openImport.run }}
         />
       )}

@@ -3,10 +3,10 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
+import RowRating from "@/components/library/RowRating";
 import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
 import Icon from "@/components/ui/Icon";
-import RatingStars from "@/components/ui/RatingStars";
 import Row from "@/components/ui/Row";
 import Touchable from "@/components/ui/Touchable";
 import { formatDanceName } from "@/lib/dances/catalog";
@@ -73,10 +73,7 @@ function TrackRow({
               >
                 {tempoText || "–"}
               </AppText>
-              <RatingStars
-                rating={track.rating}
-                size={isCheckbox ? 12 : undefined}
-              />
+              <RowRating rating={track.rating} />
             </View>
             {isCheckbox && (
               <Icon
