@@ -1,7 +1,9 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from "@/lib/theme";
+import { LIGHT_COLORS, type Colors } from "@/lib/theme";
+
+export const ColorsContext = createContext(LIGHT_COLORS);
 
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorsContext);
 }

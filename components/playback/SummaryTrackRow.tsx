@@ -1,18 +1,18 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { useAppContext } from "@/components/hooks/use-app-context";
+import { useEdit } from "@/components/hooks/use-edit";
+import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
-import RatingRow from "@/components/ui/RatingRow";
+import RatingInput from "@/components/ui/RatingInput";
 import RatingStars from "@/components/ui/RatingStars";
 import Row from "@/components/ui/Row";
 import { DEFAULT_DANCES } from "@/lib/dances/catalog";
 import { rateTracks } from "@/lib/library/track-edits";
 import { tracksByIdAtom } from "@/lib/library/track-store";
-import { showError } from "@/lib/messages";
 import type { RoundSummary } from "@/lib/playback/round-atoms";
-
-const MIN_TEXT_WIDTH = 220;
+import { SPACING } from "@/lib/theme";
 
 type SummaryTrackRowProps = RoundSummary["playedTracks"][number] & {
   isReadOnly: boolean;
@@ -23,29 +23,54 @@ export default function SummaryTrackRow({
   track,
   isReadOnly,
 }: SummaryTrackRowProps): ReactNode {
-  const context = useAppContext();
   const { rating } = useAtomValue(tracksByIdAtom).get(track.id) ?? track;
-  const rowProps = {
-    title: track.title,
-    subtitle: DEFAULT_DANCES[danceId].name,
-    leading: <DanceTile danceId={danceId} />,
-    isSingleLine: true,
-  };
+  const saveRating = useEdit((context, newRating: number) =>
+    rateTracks(context, [track.id], newRating),
+  );
+  const danceName = DEFAULT_DANCES[danceId].name;
 
-  function saveRating(newRating: number): void {
-    rateTracks(context, [track.id], newRating).catch((error: unknown) =>
-      showError(context.store, error),
+  if (isReadOnly) {
+    return (
+      <Row
+        isSingleLine
+        title={track.title}
+        subtitle={danceName}
+        leading={<DanceTile danceId={danceId} />}
+        trailing={<RatingStars rating={rating} size={20} />}
+      />
     );
   }
-
-  return isReadOnly ? (
-    <Row {...rowProps} trailing={<RatingStars rating={rating} size={20} />} />
-  ) : (
-    <RatingRow
-      {...rowProps}
-      minTextWidth={MIN_TEXT_WIDTH}
-      rating={rating}
-      onChange={saveRating}
-    />
+  return (
+    <View style={styles.row}>
+      <DanceTile danceId={danceId} />
+      <View style={styles.content}>
+        <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+          {track.title}
+          <AppText variant="secondary">{`  ${danceName}`}</AppText>
+        </AppText>
+        <RatingInput
+          label={track.title}
+          rating={rating}
+          onChange={saveRating}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.md,
+    paddingTop: SPACING.sm,
+  },
+  // On a phone the stars wrap below the title, which keeps them large enough to tap.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+  },
+  title: { flexGrow: 1, flexBasis: 240, paddingHorizontal: SPACING.md },
+});

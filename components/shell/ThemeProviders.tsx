@@ -5,6 +5,7 @@ import {
 } from "expo-router/react-navigation";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
 import {
   configureFonts,
   MD3LightTheme,
@@ -12,22 +13,24 @@ import {
   type MD3Theme,
 } from "react-native-paper";
 
-import { useColors } from "@/components/hooks/use-colors";
-import { DARK_COLORS, FONTS, type Colors } from "@/lib/theme";
+import { ColorsContext } from "@/components/hooks/use-colors";
+import { DARK_COLORS, FONTS, LIGHT_COLORS, type Colors } from "@/lib/theme";
 
-/** Feeds the theme tokens to Paper and to the router. */
+/** Feeds the tokens of the system's color scheme to the app, Paper and the router. */
 export default function ThemeProviders({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  const colors = useColors();
+  const colors = useColorScheme() === "dark" ? DARK_COLORS : LIGHT_COLORS;
   const paperTheme = useMemo(() => createPaperTheme(colors), [colors]);
   const routerTheme = useMemo(() => createRouterTheme(colors), [colors]);
   return (
     <ThemeProvider value={routerTheme}>
       <StatusBar style="auto" />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <ColorsContext value={colors}>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </ColorsContext>
     </ThemeProvider>
   );
 }

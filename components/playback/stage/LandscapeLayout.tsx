@@ -47,7 +47,7 @@ export default function LandscapeLayout(slots: StageSlots): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-  titleRow: { minHeight: "15%" },
+  titleRow: { minHeight: "17%" },
   titleAside: { flex: 1, alignItems: "flex-end" },
   center: { flex: 1, justifyContent: "center", paddingBottom: SPACING.md },
   footer: {
