@@ -9,11 +9,14 @@ import type { DanceCode } from "@/lib/dances/catalog";
 export type AliasTarget = DanceCode | "other";
 
 type Aliases = {
-  /** English, German, French, Italian, Spanish, Dutch, Czech, Polish, Russian, Chinese, Japanese. */
+  /**
+   * In English, German, French, Italian, Spanish, Dutch, Czech, Polish,
+   * Russian, Chinese and Japanese.
+   */
   names: string;
   /** Words with other common meanings. They count only where they stand alone. */
   shortForms?: string;
-  /** Like `shortForms`, but never joined from several words. */
+  /** Abbreviations. They count alone, with a tempo, or at either end of a name. */
   codes?: string;
 };
 
@@ -111,11 +114,14 @@ export const STYLE_ALIASES = {
   american: "american, amer, am",
   smooth: "smooth",
   rhythm: "rhythm",
-  international: "international, intl, int, standard, latin, latin american",
+  international: "international, int'l, int, standard, latin, latin american",
 };
 
 export const TEMPO_UNIT_ALIASES = `bpm, mpm, tpm, tm, t m, t min, bars, takte, takt,
   тактов, такта, уд мин`;
+
+/** The number before one of these is no tempo. */
+export const OTHER_UNIT_ALIASES = "kbps, kbit, kb, sec, sek, seconds";
 
 /** Words that may accompany a dance in a marker: "(Rumba Version)". */
 export const FILLER_WORDS = `remix, rmx, mix, version, edit, cut, instrumental, vocal,

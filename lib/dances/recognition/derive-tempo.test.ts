@@ -27,6 +27,9 @@ describe("names", () => {
     "Track 29.mp3",
     "Waltz - 30 Days.mp3",
     "Waltz 2.mp3",
+    "Harbor Lights (1-30 cut).mp3",
+    "Harbor Lights ('88 Remix).mp3",
+    "Harbor Lights - Waltz 96 kbps.mp3",
     "Waltz 29/Harbor Lights (1999).mp3",
   ])("finds no tempo in %s", (sourcePath) => {
     expect(deriveTempo(describeTrack(sourcePath), WALTZ)).toBeNull();

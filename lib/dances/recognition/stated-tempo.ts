@@ -88,6 +88,11 @@ function hasUnitAt(terms: Term[], numberIndex: number): boolean {
   );
 }
 
+/** True for "(25)" and "(25 RB)", but not for "(1-30)" or "('88 Remix)". */
+function isSoleNumber(terms: Term[]): boolean {
+  return terms.filter(({ kind }) => kind !== "dance").length === 1;
+}
+
 /** Returns the number with a unit that precedes the term: "25 BPM Rumba". */
 export function findTempoBefore(
   terms: Term[],
@@ -109,7 +114,7 @@ export function findTempoMarkers(fields: Field[]): TempoMarker[] {
     terms.forEach((term, termIndex) => {
       if (term.kind === "number") {
         const hasUnit = hasUnitAt(terms, termIndex);
-        if (hasUnit || (isBracketed && isDescriptive(terms))) {
+        if (hasUnit || (isBracketed && isSoleNumber(terms))) {
           markers.push({ value: term.value, hasUnit });
         }
       } else if (term.kind === "dance") {

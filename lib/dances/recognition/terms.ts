@@ -1,6 +1,7 @@
 import {
   DANCE_ALIASES,
   FILLER_WORDS,
+  OTHER_UNIT_ALIASES,
   STYLE_ALIASES,
   TEMPO_UNIT_ALIASES,
   type AliasTarget,
@@ -22,7 +23,7 @@ export type Term =
   | DanceTerm
   | { kind: "style"; style: StyleWord }
   | { kind: "number"; value: number }
-  | { kind: "unit" | "filler" | "word" };
+  | { kind: "unit" | "otherUnit" | "filler" | "word" };
 
 /** The terms between two delimiters, such as brackets or " - ". */
 export type Field = { terms: Term[]; isBracketed: boolean };
@@ -68,6 +69,7 @@ function buildLexicon(): Lexicon {
     addAliases(STYLE_ALIASES[style], () => ({ kind: "style", style }));
   }
   addAliases(TEMPO_UNIT_ALIASES, () => ({ kind: "unit" }));
+  addAliases(OTHER_UNIT_ALIASES, () => ({ kind: "otherUnit" }));
   addAliases(FILLER_WORDS, () => ({ kind: "filler" }));
   return { termsByKey, keyPrefixes };
 }
@@ -117,7 +119,10 @@ export function parseTerms(tokens: string[]): Term[] {
       terms.push(...parseUnlistedToken(tokens[index++] ?? ""));
     }
   }
-  return terms;
+  return terms.filter(
+    ({ kind }, termIndex) =>
+      kind !== "number" || terms[termIndex + 1]?.kind !== "otherUnit",
+  );
 }
 
 export function parseFields(text: string): Field[] {
