@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import { useMemo, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useAppContext } from "@/components/hooks/use-app-context";
 import DanceCountGrid from "@/components/import/DanceCountGrid";
@@ -18,6 +19,9 @@ import type { ImportReport } from "@/lib/library/import/import-audio-files";
 import { summarizeImport } from "@/lib/library/import/import-summary";
 import { tracksByIdAtom } from "@/lib/library/track-store";
 import { templatesAtom } from "@/lib/rounds/template-store";
+
+/** In a shorter window, the list of dances would push the buttons out of view. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 type ImportReportSheetProps = {
   report: ImportReport;
@@ -72,6 +76,8 @@ export default function ImportReportSheet({
   const { danceCounts, rejections } = summary;
   const explanation = getExplanation(report);
   const hasMusic = report.results.length > rejections.length;
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const areButtonsFirst = isWindowShort && danceCounts.length > 0;
 
   function createRound(): void {
     onClose();
@@ -88,6 +94,16 @@ export default function ImportReportSheet({
   }
 
   const nextStep = getNextStep();
+  const buttons = (
+    <ButtonRow>
+      <Button
+        label="Done"
+        variant={nextStep ? "tonal" : "primary"}
+        onPress={onClose}
+      />
+      {nextStep && <Button {...nextStep} />}
+    </ButtonRow>
+  );
   return (
     <Sheet title={getTitle(report)} onClose={onClose}>
       {report.failureMessage !== null && (
@@ -101,6 +117,7 @@ export default function ImportReportSheet({
         <AppText color="textMuted">{explanation}</AppText>
       )}
       {hasMusic && <ImportTotals summary={summary} />}
+      {areButtonsFirst && buttons}
       {danceCounts.length > 0 && (
         <>
           <Divider />
@@ -109,14 +126,7 @@ export default function ImportReportSheet({
       )}
       {summary.importedCount > 0 && <AssignBanner onNavigate={onClose} />}
       {rejections.length > 0 && <RejectedFiles rejections={rejections} />}
-      <ButtonRow>
-        <Button
-          label="Done"
-          variant={nextStep ? "tonal" : "primary"}
-          onPress={onClose}
-        />
-        {nextStep && <Button {...nextStep} />}
-      </ButtonRow>
+      {!areButtonsFirst && buttons}
     </Sheet>
   );
 }

@@ -67,9 +67,9 @@ export async function scanSources(
       }
       if (entry.kind === "directory") {
         await scanDirectory(entry, sourcePath, depth);
-      } else if (
-        files.push({ file: entry, sourcePath }) > MAX_IMPORT_FILE_COUNT
-      ) {
+      } else if (files.length < MAX_IMPORT_FILE_COUNT) {
+        files.push({ file: entry, sourcePath });
+      } else {
         throw new UserFacingError(
           `That's more than ${formatInteger(MAX_IMPORT_FILE_COUNT)} files. Import one part of your music at a time.`,
         );
