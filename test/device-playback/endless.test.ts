@@ -7,11 +7,6 @@ import {
 import { launchOnPhone } from "@/test/support/phone-playback";
 import { buildTracks } from "@/test/support/playback";
 
-jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function startEndlessOnPhone(
   selection: object = { kind: "dance", danceId: "standard-waltz" },
 ) {

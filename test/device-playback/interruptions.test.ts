@@ -12,11 +12,6 @@ import {
 } from "@/test/support/phone-playback";
 import { buildTracks, WALTZ } from "@/test/support/playback";
 
-jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe.each([
   ["a dance", 10, 21, ["waltz"]],
   ["a silent break", 33, 8, []],

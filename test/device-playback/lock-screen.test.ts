@@ -6,11 +6,6 @@ import {
 } from "@/lib/playback/round-controls";
 import { startRoundOnPhone } from "@/test/support/phone-playback";
 
-jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const MAX_TIMING_ERROR_MS = 150;
 
 async function startLockedRound(template = {}) {

@@ -6,11 +6,6 @@ import {
 import { startRound } from "@/lib/playback/round-controls";
 import { launchOnPhone } from "@/test/support/phone-playback";
 
-jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function startPreviewOnPhone(startSec?: number) {
   const app = await launchOnPhone();
   await playPreview(app.context, "tango", startSec);

@@ -12,11 +12,6 @@ import {
 } from "@/test/support/phone-playback";
 import { buildTracks, TANGO, WALTZ } from "@/test/support/playback";
 
-jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe("a round", () => {
   it("sounds with the ringer switched off", async () => {
     const { phone, getAudibleIds } = await startRoundOnPhone();

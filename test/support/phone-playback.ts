@@ -1,6 +1,6 @@
 /**
- * Runs the real audio adapter and playback code on a simulated phone. The test
- * file must mock expo-audio with test/doubles/expo-audio and use fake timers.
+ * Runs the real audio adapter and playback code on a simulated phone. Importing
+ * this file replaces expo-audio and turns on fake timers.
  */
 import { createDeviceAudioSystem } from "@/lib/device/audio-system";
 import type { Track } from "@/lib/library/track";
@@ -12,6 +12,11 @@ import { createSimulatedPhone } from "@/test/doubles/expo-audio";
 import { buildTemplate } from "@/test/support/builders";
 import { TANGO, WALTZ } from "@/test/support/playback";
 import { createTestContext } from "@/test/support/test-context";
+
+jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 type PhoneSetup = { tracks?: Track[]; template?: Partial<RoundTemplate> };
 
