@@ -52,6 +52,11 @@ export function useRestore(): Restore {
         name: "done",
         counts: await restoreBackup(context, backup),
       })),
-    close: () => setStep(null),
+    close() {
+      // A running transaction cannot be cancelled, so its sheet stays.
+      if (!isRunning) {
+        setStep(null);
+      }
+    },
   };
 }

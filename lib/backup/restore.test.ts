@@ -6,6 +6,7 @@ import {
 } from "@/lib/backup/restore";
 import { dancesAtom, writeTargetBpm } from "@/lib/dances/dance-store";
 import { ActionCancelledError } from "@/lib/errors";
+import { importJobAtom } from "@/lib/library/import/import-job";
 import { playlistsAtom } from "@/lib/library/playlist-store";
 import {
   tracksAtom,
@@ -193,6 +194,19 @@ it("changes nothing in the second of two concurrent restores", async () => {
   ]);
 
   expect(results.map(hasChanges)).toEqual([true, false]);
+});
+
+it("refuses while an import is running", async () => {
+  const { context, backup } = await previewInto({});
+  context.store.set(importJobAtom, {
+    state: "running",
+    progress: { step: "scanning", fileCount: 0 },
+    isCancelling: false,
+  });
+
+  await expect(restoreBackup(context, backup)).rejects.toThrow(
+    "still being imported",
+  );
 });
 
 it.each(LOCK_AREAS)("needs the code while %s is locked", async (area) => {

@@ -4,6 +4,8 @@ import type { Backup } from "@/lib/backup/backup-format";
 import { planRestore, type RestorePlan } from "@/lib/backup/restore-plan";
 import { writeTargetBpm } from "@/lib/dances/dance-store";
 import type { Transaction } from "@/lib/database/database";
+import { UserFacingError } from "@/lib/errors";
+import { importJobAtom } from "@/lib/library/import/import-job";
 import { writePlaylist } from "@/lib/library/playlist-store";
 import { ensureLibraryLoaded, writeTracks } from "@/lib/library/track-store";
 import { requireUnlock } from "@/lib/lock/lock-guard";
@@ -52,6 +54,12 @@ export async function restoreBackup(
   await requireUnlock(context, "anyArea");
   await ensureLibraryLoaded(context);
   return context.database.runTransaction(async (transaction) => {
+    // The plan cannot see the tracks of an import's unsaved batch.
+    if (context.store.get(importJobAtom).state === "running") {
+      throw new UserFacingError(
+        "Music is still being imported. Restore the backup when the import has finished.",
+      );
+    }
     // Planned again, since the data can have changed after the preview.
     const plan = await planRestore(context, transaction.orm, backup);
     await writePlan(context.store, transaction, plan);
