@@ -56,12 +56,7 @@ it.each([
   ["an empty file", "", "is empty"],
   ["a CSV export", '"Title","Artist"\r\n', "isn't a Final Six backup"],
   ["another app's JSON", '{"version":1}', "isn't a Final Six backup"],
-  [
-    "an audio file",
-    Buffer.from([0xff, 0xfb, 0x90, 0]),
-    "isn't a Final Six backup",
-  ],
-  ["deeply nested JSON", "[".repeat(200_000), "isn't a Final Six backup"],
+  ["deeply nested JSON", '{"a":'.repeat(200_000), "isn't a Final Six backup"],
   [
     "a newer version",
     '{"format":"final-six-backup","version":2}',
@@ -115,6 +110,15 @@ it("refuses an oversized file of unreported size before reading it", async () =>
   await expect(
     readBackupFile(context, { ...file, sizeBytes: null }),
   ).rejects.toThrow("larger than 100 MB");
+  expect(readText).not.toHaveBeenCalled();
+});
+
+it("rejects an audio file without reading all of it", async () => {
+  const readText = jest.spyOn(context.services.fileStore, "readText");
+
+  await expect(readContent(Buffer.from([0xff, 0xfb, 0x90, 0]))).rejects.toThrow(
+    "isn't a Final Six backup",
+  );
   expect(readText).not.toHaveBeenCalled();
 });
 

@@ -14,7 +14,7 @@ export const BACKUP_FORMAT = "final-six-backup";
 export const BACKUP_VERSION = 1;
 
 export const MAX_BACKUP_MEGABYTES = 100;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 /** The fields that every version of the format keeps. */
 export const backupSignatureSchema = z.object({

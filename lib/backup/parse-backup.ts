@@ -49,15 +49,9 @@ export async function parseBackup(clock: Clock, text: string): Promise<Backup> {
 }
 
 function parseJson(text: string): unknown {
-  // This also removes the byte order mark that Windows editors add.
-  const trimmedText = text.trimStart();
-  if (trimmedText === "") {
-    throw new UserFacingError(
-      "This file is empty. If it is stored online, download it and try again.",
-    );
-  }
   try {
-    return JSON.parse(trimmedText);
+    // trimStart also removes the byte order mark that Windows editors add.
+    return JSON.parse(text.trimStart());
   } catch (error) {
     const message = text.includes(`"${BACKUP_FORMAT}"`)
       ? "This backup is incomplete or damaged. Copy the file to this device again, or choose another backup."

@@ -1,6 +1,6 @@
 import { unparse, type UnparseConfig } from "papaparse";
 
-export const BYTE_ORDER_MARK = "\uFEFF";
+const BYTE_ORDER_MARK = "\uFEFF";
 
 /** Numbers are written as numbers, and `null` as an empty field. */
 export type CsvRow = (string | number | null)[];
