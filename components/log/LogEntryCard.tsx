@@ -28,23 +28,26 @@ export default function LogEntryCard({
     <Card>
       <View style={styles.heading}>
         <DateTile date={new Date(startedAt)} />
-        <View style={styles.title}>
+        <View style={styles.text}>
           <AppText role="heading" variant="cardTitle">
             {templateName}
           </AppText>
           <StatusLabel status={status} />
         </View>
+      </View>
+      <View style={styles.timeRow}>
+        <View style={styles.text}>
+          <AppText variant="label">{formatFullDate(startedAt)}</AppText>
+          <AppText variant="secondary">
+            {formatTimeOfDay(startedAt)} to {formatTimeOfDay(endedAt)}
+          </AppText>
+        </View>
         <IconButton
           icon="trash-can-outline"
-          variant="plain"
           label="Delete this entry"
           onPress={onDelete}
         />
       </View>
-      <AppText variant="secondary">
-        {formatFullDate(startedAt)} · {formatTimeOfDay(startedAt)} to{" "}
-        {formatTimeOfDay(endedAt)}
-      </AppText>
       <Statistics
         items={[
           {
@@ -61,5 +64,6 @@ export default function LogEntryCard({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-  title: { flex: 1, gap: 2 },
+  timeRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  text: { flex: 1, gap: 2 },
 });

@@ -57,7 +57,7 @@ export default function LogEntryDetail({
       {isDeleteSheetOpen && (
         <DeleteLogSheet
           title="Delete this entry?"
-          message={`“${entry.templateName}” of ${formatFullDate(entry.startedAt)} is deleted from the log for good.`}
+          message={`“${entry.templateName}” of ${formatFullDate(entry.startedAt)} will be deleted from the log for good.`}
           onDelete={async (context) => {
             await deleteLogEntry(context, entry.id);
             onDeleted?.();

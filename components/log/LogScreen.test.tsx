@@ -60,6 +60,12 @@ it("names each day", async () => {
   expect(screen.getByText("Friday")).toBeVisible();
 });
 
+it("totals each day", async () => {
+  await renderLog();
+
+  expect(screen.getByText("1 round · 3 min danced")).toBeVisible();
+});
+
 it("shows an entry's status, dances and time danced", async () => {
   await renderLog();
 

@@ -74,7 +74,7 @@ export default function LogScreen(): ReactNode {
       {isDeleteSheetOpen && (
         <DeleteLogSheet
           title="Delete the whole log?"
-          message="Every entry is deleted for good. Your saved rounds and your music stay."
+          message="Every entry will be deleted for good. Your saved rounds and your music stay."
           onDelete={deleteAllLogEntries}
           onClose={() => setIsDeleteSheetOpen(false)}
         />

@@ -31,8 +31,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: SPACING.xxl,
+    columnGap: SPACING.xl,
     rowGap: SPACING.sm,
   },
-  value: { fontSize: 38, lineHeight: 44 },
+  value: { fontSize: 34, lineHeight: 40 },
 });
