@@ -24,6 +24,12 @@ export const tracksAtom = atom<readonly Track[]>((get) =>
 /** Tracks load after launch, so that Home does not wait for them. */
 export const libraryStatusAtom = atom<LibraryStatus>({ state: "loading" });
 
+/** False while the library has not loaded. */
+export const isLibraryEmptyAtom = atom(
+  (get) =>
+    get(libraryStatusAtom).state === "ready" && get(tracksByIdAtom).size === 0,
+);
+
 const libraryLoadAtom = atom<Promise<void> | null>(null);
 
 /** Resolves once the tracks are in memory. Retries a load that failed. */

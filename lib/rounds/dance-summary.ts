@@ -38,7 +38,7 @@ export function formatDanceLength(length: NonNullable<DanceLength>): string {
 /** `music` is `undefined` while the library has not loaded. */
 export function describeDanceMusic(music: DanceMusic | undefined): string {
   if (music === undefined) {
-    return "Counting tracks…";
+    return "Not counted yet";
   }
   return music.noMusicCause ?? formatCount(music.trackCount, "track");
 }

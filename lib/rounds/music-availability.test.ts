@@ -32,7 +32,7 @@ describe("assessMusic", () => {
   });
 
   it.each([
-    ["No Rumba tracks in your library", [], {}],
+    ["No Rumba tracks yet", [], {}],
     [
       "12 Rumba tracks, all below 4 stars",
       Array(12).fill({ rating: 3 }),

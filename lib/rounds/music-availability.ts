@@ -159,7 +159,7 @@ function describeAbsentDance(
   const absence = `No ${formatDanceName(danceId)} tracks`;
   return sharedTracks.length > 0
     ? `${absence}, but ${formatCount(sharedTracks.length, "track")} in the other style`
-    : `${absence} in your library`;
+    : `${absence} yet`;
 }
 
 function describeRejection(

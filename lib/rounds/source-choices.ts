@@ -70,14 +70,12 @@ export function listSourceChoices(
 
 function listLibrarySources(store: AppStore, kind: SourceKind): Source[] {
   if (kind === "playlists") {
-    return store
-      .get(sortedPlaylistsAtom)
-      .map(({ id, name, trackIds }) => ({
-        id,
-        value: id,
-        name,
-        trackCount: trackIds.length,
-      }));
+    return store.get(sortedPlaylistsAtom).map(({ id, name, trackIds }) => ({
+      id,
+      value: id,
+      name,
+      trackCount: trackIds.length,
+    }));
   }
   return store
     .get(kind === "albums" ? albumsAtom : genresAtom)

@@ -18,7 +18,10 @@ export function joinSummaryParts(
   return parts.filter(Boolean).join(" · ");
 }
 
-/** Formats as "5 dances · 1:40 each · 20 s breaks · 3 rounds · 30 min". */
+/**
+ * Formats as "5 dances · 1:40 each · 20 s breaks · 3 rounds · 30 min", with
+ * no-break spaces so that a line wraps only after a dot.
+ */
 export function summarizeTemplate(template: RoundTemplate): string {
   const { danceIds, heatCount, roundCount, competitionMode } = template;
   return joinSummaryParts([
@@ -28,7 +31,7 @@ export function summarizeTemplate(template: RoundTemplate): string {
     heatCount > 1 && formatCount(heatCount, "heat"),
     roundCount > 1 && formatCount(roundCount, "round"),
     !competitionMode && formatTotalTime(template),
-  ]);
+  ]).replace(/([^·]) /g, "$1\u00a0");
 }
 
 /** In competition mode the user times the breaks, so only the music counts. */

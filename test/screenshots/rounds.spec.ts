@@ -32,6 +32,7 @@ test("Home and a first round without music", async ({ page }) => {
   await captureScreen(page, "round-editor-no-music");
 
   await clickButton(page, "Save anyway");
+  await page.getByRole("button", { name: "Start" }).hover();
   await captureScreen(page, "rounds-warning");
 });
 
@@ -115,6 +116,7 @@ test("the editor's errors", async ({ page }) => {
   for (const name of ["Samba", "Cha Cha", "Rumba", "Paso Doble", "Jive"]) {
     await clickButton(page, `Remove ${name}`);
   }
+  await page.getByRole("textbox", { name: "Name" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "round-editor-errors");
 
   await page.goto("/rounds/unknown");
@@ -147,6 +149,6 @@ test("ten dances in six heats", async ({ page }) => {
     .getByRole("button", { name: "Increase heats" })
     .click({ clickCount: 5, delay: 100 });
   await clickButton(page, "Save");
-  await expect(page.getByText(/10 dances.*6 heats/)).toBeVisible();
+  await expect(page.getByText(/10\sdances.*6\sheats/)).toBeVisible();
   await captureScreen(page, "rounds-full");
 });

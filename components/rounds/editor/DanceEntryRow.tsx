@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
+import DragHandle from "@/components/rounds/editor/DragHandle";
 import {
   listMoves,
   type DanceEntries,
   type DanceEntry,
 } from "@/components/rounds/editor/use-dance-entries";
 import DanceTile from "@/components/ui/DanceTile";
-import Icon from "@/components/ui/Icon";
 import IconButton from "@/components/ui/IconButton";
 import Row from "@/components/ui/Row";
 import RowGroupItem from "@/components/ui/RowGroupItem";
@@ -21,7 +21,7 @@ import {
 } from "@/lib/rounds/dance-summary";
 import type { DanceMusic } from "@/lib/rounds/music-availability";
 import { joinSummaryParts } from "@/lib/rounds/template-summary";
-import { SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { SPACING } from "@/lib/theme";
 
 type DanceEntryRowProps = {
   entry: DanceEntry;
@@ -77,6 +77,7 @@ export default function DanceEntryRow({
             runMove(nativeEvent.actionName)
           }
           onPress={onPress}
+          onLongPress={onDragStart}
           style={styles.main}
         >
           <View style={styles.mainContent}>
@@ -94,16 +95,7 @@ export default function DanceEntryRow({
           label={`Remove ${name}`}
           onPress={() => danceEntries.removeEntry(index)}
         />
-        {/* Screen readers use the move actions instead. */}
-        <View
-          aria-hidden
-          testID={`drag-handle-${index}`}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={() => onDragStart()}
-          style={styles.handle}
-        >
-          <Icon name="drag-vertical" size={28} />
-        </View>
+        <DragHandle testID={`drag-handle-${index}`} onDragStart={onDragStart} />
       </View>
     </RowGroupItem>
   );
@@ -113,11 +105,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   main: { flex: 1 },
   mainContent: { marginRight: -SPACING.lg },
-  handle: {
-    alignSelf: "stretch",
-    alignItems: "center",
-    justifyContent: "center",
-    width: TOUCH_TARGET_SIZE,
-    userSelect: "none",
-  },
 });

@@ -1,17 +1,17 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
-import type { FlatList } from "react-native-gesture-handler";
 
 import { useAppContext } from "@/components/hooks/use-app-context";
 import AddDanceSheet from "@/components/rounds/editor/AddDanceSheet";
 import DanceEntryRow from "@/components/rounds/editor/DanceEntryRow";
 import DanceEntrySheet from "@/components/rounds/editor/DanceEntrySheet";
-import type {
-  DanceEntries,
-  DanceEntry,
-} from "@/components/rounds/editor/use-dance-entries";
+import type { DanceEntries } from "@/components/rounds/editor/use-dance-entries";
 import { useEditedTemplate } from "@/components/rounds/editor/use-edited-template";
+import {
+  RevealViewContext,
+  type ListScroll,
+} from "@/components/rounds/editor/use-list-scroll";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import SectionLabel from "@/components/ui/SectionLabel";
@@ -19,11 +19,11 @@ import type { DanceMusic } from "@/lib/rounds/music-availability";
 import { TEMPLATE_LIMITS } from "@/lib/rounds/template";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 
-/** Above the platforms' scroll thresholds, so that scrolling wins elsewhere. */
-const DRAG_ACTIVATION_DISTANCE = 16;
+/** The drag gesture must lose to scrolling, except while a row is lifted. */
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 type DanceListProps = {
-  listRef: Ref<FlatList<DanceEntry>>;
+  listScroll: ListScroll;
   danceEntries: DanceEntries;
   assessment: readonly DanceMusic[] | null;
   header: ReactElement;
@@ -35,7 +35,7 @@ type DanceListProps = {
  * footer: the nestable draggable list cannot measure on React Native 0.86.
  */
 export default function DanceList({
-  listRef,
+  listScroll: { listRef, viewportRef, recordOffset, revealView },
   danceEntries,
   assessment,
   header,
@@ -43,6 +43,7 @@ export default function DanceList({
 }: DanceListProps): ReactNode {
   const { haptics } = useAppContext().services;
   const template = useEditedTemplate();
+  const [isDragging, setIsDragging] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
   const [openKey, setOpenKey] = useState<number | null>(null);
   const { entries, error } = danceEntries;
@@ -50,56 +51,69 @@ export default function DanceList({
   const isFull = entries.length >= TEMPLATE_LIMITS.danceCount.max;
 
   return (
-    <>
-      <DraggableFlatList
-        ref={listRef}
-        data={entries}
-        keyExtractor={({ key }) => `dance-${key}`}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        containerStyle={styles.container}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            <SectionLabel
-              title={
-                isFull ? `Dances · ${entries.length} is the most` : "Dances"
-              }
-              trailing={
-                <Button
-                  label="Add dance"
-                  variant="text"
-                  isDisabled={isFull}
-                  onPress={() => setIsAdding(true)}
-                  style={styles.addButton}
-                />
-              }
+    <RevealViewContext value={revealView}>
+      <View ref={viewportRef} collapsable={false} style={styles.container}>
+        <DraggableFlatList
+          ref={listRef}
+          data={entries}
+          keyExtractor={({ key }) => `dance-${key}`}
+          activationDistance={
+            isDragging
+              ? ACTIVATION_DISTANCES.dragging
+              : ACTIVATION_DISTANCES.idle
+          }
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          containerStyle={styles.container}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {header}
+              <SectionLabel
+                title={
+                  isFull ? `Dances · ${entries.length} is the most` : "Dances"
+                }
+                trailing={
+                  <Button
+                    label="Add dance"
+                    variant="text"
+                    isDisabled={isFull}
+                    onPress={() => setIsAdding(true)}
+                    style={styles.addButton}
+                  />
+                }
+              />
+              {error !== undefined && (
+                <Banner tone="error" icon="alert-circle-outline" text={error} />
+              )}
+            </View>
+          }
+          ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+          renderItem={({ item, drag, isActive }) => (
+            <DanceEntryRow
+              entry={item}
+              danceEntries={danceEntries}
+              templateStyle={template.style}
+              music={assessment?.find(
+                ({ danceId }) => danceId === item.danceId,
+              )}
+              isDragged={isActive}
+              onDragStart={drag}
+              onPress={() => setOpenKey(item.key)}
             />
-            {error !== undefined && (
-              <Banner tone="error" icon="alert-circle-outline" text={error} />
-            )}
-          </View>
-        }
-        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-        renderItem={({ item, drag, isActive }) => (
-          <DanceEntryRow
-            entry={item}
-            danceEntries={danceEntries}
-            templateStyle={template.style}
-            music={assessment?.find(({ danceId }) => danceId === item.danceId)}
-            isDragged={isActive}
-            onDragStart={drag}
-            onPress={() => setOpenKey(item.key)}
-          />
-        )}
-        onDragBegin={() => haptics.playEffect("tap")}
-        onDragEnd={({ from, to }) => {
-          haptics.playEffect("drop");
-          danceEntries.moveEntry(from, to);
-        }}
-      />
+          )}
+          onScrollOffsetChange={recordOffset}
+          onDragBegin={() => {
+            haptics.playEffect("tap");
+            setIsDragging(true);
+          }}
+          onDragEnd={({ from, to }) => {
+            haptics.playEffect("drop");
+            setIsDragging(false);
+            danceEntries.moveEntry(from, to);
+          }}
+        />
+      </View>
       {isAdding && (
         <AddDanceSheet
           template={template}
@@ -118,7 +132,7 @@ export default function DanceList({
           onClose={() => setOpenKey(null)}
         />
       )}
-    </>
+    </RevealViewContext>
   );
 }
 

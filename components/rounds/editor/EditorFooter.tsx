@@ -1,17 +1,25 @@
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
+import { useFormState, type FieldErrors } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { useEditedTemplate } from "@/components/rounds/editor/use-edited-template";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import type { DanceMusic } from "@/lib/rounds/music-availability";
+import type { RoundTemplate } from "@/lib/rounds/template";
 import {
   describeTotalTimeScope,
   formatNoMusicWarning,
   formatTotalTime,
 } from "@/lib/rounds/template-summary";
 import type { ColorName } from "@/lib/theme";
+
+/** The other fields' controls cannot hold an invalid value. */
+const FIELD_LABELS = [
+  { name: "name", label: "name" },
+  { name: "danceIds", label: "dances" },
+  { name: "signals", label: "signals" },
+] as const;
 
 type EditorFooterProps = {
   assessment: readonly DanceMusic[] | null;
@@ -25,8 +33,8 @@ export default function EditorFooter({
   onSave,
 }: EditorFooterProps): ReactNode {
   const template = useEditedTemplate();
-  const hasErrors = Object.keys(useFormState().errors).length > 0;
-  const status = describeStatus(assessment, hasErrors);
+  const { errors } = useFormState<RoundTemplate>();
+  const status = describeStatus(assessment, errors);
   return (
     <>
       <View style={styles.summary}>
@@ -52,13 +60,14 @@ export default function EditorFooter({
 
 function describeStatus(
   assessment: readonly DanceMusic[] | null,
-  hasErrors: boolean,
+  errors: FieldErrors<RoundTemplate>,
 ): { text: string; color: ColorName } {
-  if (hasErrors) {
-    return { text: "Check the marked field", color: "error" };
+  const invalidField = FIELD_LABELS.find(({ name }) => errors[name]);
+  if (invalidField) {
+    return { text: `Check the ${invalidField.label}`, color: "error" };
   }
   if (assessment === null) {
-    return { text: "Checking your music…", color: "textMuted" };
+    return { text: "Music not checked yet", color: "textMuted" };
   }
   const danceIds = assessment
     .filter(({ trackCount }) => trackCount === 0)

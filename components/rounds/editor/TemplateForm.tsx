@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { FormProvider, useForm, type FieldErrors } from "react-hook-form";
-import type { FlatList } from "react-native-gesture-handler";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useAppContext } from "@/components/hooks/use-app-context";
@@ -12,11 +11,9 @@ import LeaveGuard from "@/components/rounds/editor/LeaveGuard";
 import NameAndStyleCard from "@/components/rounds/editor/NameAndStyleCard";
 import NoMusicSheet from "@/components/rounds/editor/NoMusicSheet";
 import TimingSection from "@/components/rounds/editor/TimingSection";
-import {
-  useDanceEntries,
-  type DanceEntry,
-} from "@/components/rounds/editor/use-dance-entries";
+import { useDanceEntries } from "@/components/rounds/editor/use-dance-entries";
 import { useEditedTemplate } from "@/components/rounds/editor/use-edited-template";
+import { useListScroll } from "@/components/rounds/editor/use-list-scroll";
 import { useMusicAssessment } from "@/components/rounds/use-music-assessment";
 import { navigateBack } from "@/components/ui/navigate-back";
 import Screen from "@/components/ui/Screen";
@@ -44,7 +41,7 @@ export default function TemplateForm({
   const template = useEditedTemplate(control);
   const danceEntries = useDanceEntries(control);
   const assessment = useMusicAssessment(template);
-  const listRef = useRef<FlatList<DanceEntry>>(null);
+  const listScroll = useListScroll();
   const [dancesWithoutMusic, setDancesWithoutMusic] = useState<DanceMusic[]>(
     [],
   );
@@ -66,9 +63,9 @@ export default function TemplateForm({
   function revealErrors(errors: FieldErrors<RoundTemplate>): void {
     services.haptics.playEffect("error");
     if (errors.name || errors.danceIds) {
-      listRef.current?.scrollToOffset({ offset: 0 });
+      listScroll.scrollToStart();
     } else {
-      listRef.current?.scrollToEnd();
+      listScroll.scrollToEnd();
     }
   }
 
@@ -98,7 +95,7 @@ export default function TemplateForm({
       >
         <ScreenHeader title={title} leading="back" />
         <DanceList
-          listRef={listRef}
+          listScroll={listScroll}
           danceEntries={danceEntries}
           assessment={assessment}
           header={

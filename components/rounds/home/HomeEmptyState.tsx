@@ -1,15 +1,10 @@
-import { atom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import { useImport } from "@/components/import/use-import";
 import Button from "@/components/ui/Button";
 import StateView from "@/components/ui/StateView";
-import { libraryStatusAtom, tracksByIdAtom } from "@/lib/library/track-store";
-
-const isLibraryEmptyAtom = atom(
-  (get) =>
-    get(libraryStatusAtom).state === "ready" && get(tracksByIdAtom).size === 0,
-);
+import { isLibraryEmptyAtom } from "@/lib/library/track-store";
 
 export default function HomeEmptyState({
   onCreate,

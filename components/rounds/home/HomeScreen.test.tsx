@@ -113,6 +113,12 @@ describe("a card", () => {
   });
 });
 
+it("offers to set up music below rounds that have none", async () => {
+  await renderApp({ templates: [LATIN] });
+  await pressControl("Set up music");
+  expect(screen).toHavePathname("/library");
+});
+
 describe("deleting", () => {
   it("deletes from the menu after confirmation", async () => {
     const services = await renderApp(DATA);
@@ -162,8 +168,6 @@ describe("on a tablet", () => {
   it("shows why a dance of the tapped round has no music", async () => {
     await renderApp({ ...DATA, window: TABLET_WINDOW });
     await pressControl(/Stamina/);
-    expect(
-      screen.getByText("No Tango tracks in your library"),
-    ).toBeOnTheScreen();
+    expect(screen.getByText("No Tango tracks yet")).toBeOnTheScreen();
   });
 });

@@ -9,6 +9,7 @@ import {
 
 import { useAppContext } from "@/components/hooks/use-app-context";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
+import LibraryNotice from "@/components/rounds/home/LibraryNotice";
 import TemplateActions from "@/components/rounds/home/TemplateActions";
 import TemplateCard from "@/components/rounds/home/TemplateCard";
 import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
@@ -89,6 +90,7 @@ export default function TemplateList({
           />
         </View>
       ))}
+      <LibraryNotice />
     </ScrollView>
   );
 }
