@@ -107,3 +107,13 @@ test("a tapped card stays under the finger while the one above it collapses", as
   expect(tapY).toBeGreaterThan(cardBox.y);
   expect(tapY).toBeLessThan(startBox.y);
 });
+
+test("leaving with a changed dance length asks first", async ({ page }) => {
+  await openNewRound(page);
+  await clickButton(page, /^Tango,/);
+  await page.getByRole("radio", { name: "Its own length" }).click();
+  await clickButton(page, "Done");
+  await clickButton(page, "Back");
+  await clickButton(page, "Discard");
+  await expect(page.getByText("No final rounds yet")).toBeVisible();
+});

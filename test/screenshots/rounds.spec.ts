@@ -62,6 +62,7 @@ test("the editor's dances", async ({ page }) => {
   await clickButton(page, "Close");
 
   await clickButton(page, "Back");
+  await expect(page.getByText("Discard your changes?")).toBeVisible();
   await captureScreen(page, "round-editor-discard");
 });
 

@@ -30,6 +30,7 @@ type DanceEntryRowProps = {
   music: DanceMusic | undefined;
   isDragged: boolean;
   onDragStart(): void;
+  onDragCancel(): void;
   onPress(): void;
 };
 
@@ -40,6 +41,7 @@ export default function DanceEntryRow({
   music,
   isDragged,
   onDragStart,
+  onDragCancel,
   onPress,
 }: DanceEntryRowProps): ReactNode {
   const colors = useColors();
@@ -95,7 +97,11 @@ export default function DanceEntryRow({
           label={`Remove ${name}`}
           onPress={() => danceEntries.removeEntry(index)}
         />
-        <DragHandle testID={`drag-handle-${index}`} onDragStart={onDragStart} />
+        <DragHandle
+          testID={`drag-handle-${index}`}
+          onDragStart={onDragStart}
+          onDragCancel={onDragCancel}
+        />
       </View>
     </RowGroupItem>
   );

@@ -50,6 +50,18 @@ export default function DanceList({
   const openEntry = entries.find(({ key }) => key === openKey);
   const isFull = entries.length >= TEMPLATE_LIMITS.danceCount.max;
 
+  function dropEntry(fromIndex: number, toIndex: number): void {
+    haptics.playEffect("drop");
+    setIsDragging(false);
+    danceEntries.moveEntry(fromIndex, toIndex);
+  }
+
+  /** The list leaves its drag state fully only when its keys change. */
+  function cancelDrag(index: number): void {
+    setIsDragging(false);
+    danceEntries.renewEntryKey(index);
+  }
+
   return (
     <RevealViewContext value={revealView}>
       <View ref={viewportRef} collapsable={false} style={styles.container}>
@@ -71,7 +83,7 @@ export default function DanceList({
               {header}
               <SectionLabel
                 title={
-                  isFull ? `Dances · ${entries.length} is the most` : "Dances"
+                  isFull ? `Dances · maximum of ${entries.length}` : "Dances"
                 }
                 trailing={
                   <Button
@@ -99,6 +111,7 @@ export default function DanceList({
               )}
               isDragged={isActive}
               onDragStart={drag}
+              onDragCancel={() => cancelDrag(entries.indexOf(item))}
               onPress={() => setOpenKey(item.key)}
             />
           )}
@@ -107,11 +120,9 @@ export default function DanceList({
             haptics.playEffect("tap");
             setIsDragging(true);
           }}
-          onDragEnd={({ from, to }) => {
-            haptics.playEffect("drop");
-            setIsDragging(false);
-            danceEntries.moveEntry(from, to);
-          }}
+          onDragEnd={({ from, to }) =>
+            from === to ? cancelDrag(from) : dropEntry(from, to)
+          }
         />
       </View>
       {isAdding && (

@@ -1,22 +1,29 @@
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  Gesture,
-  GestureDetector,
-  type TapGesture,
-} from "react-native-gesture-handler";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import Icon from "@/components/ui/Icon";
 import { TOUCH_TARGET_SIZE } from "@/lib/theme";
 
-type DragHandleProps = { testID: string; onDragStart(): void };
+type DragHandleProps = {
+  testID: string;
+  onDragStart(): void;
+  /** The finger lifted before the list took over the touch. */
+  onDragCancel(): void;
+};
 
 /** Hidden from screen readers, which use the row's move actions instead. */
 export default function DragHandle({
   testID,
   onDragStart,
+  onDragCancel,
 }: DragHandleProps): ReactNode {
-  const gesture = useMemo(() => createTouchGesture(onDragStart), [onDragStart]);
+  // It never activates, since that would cancel the list's own gesture.
+  const gesture = Gesture.Pan()
+    .manualActivation(true)
+    .runOnJS(true)
+    .onBegin(() => onDragStart())
+    .onTouchesUp(() => onDragCancel());
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -29,20 +36,6 @@ export default function DragHandle({
       </View>
     </GestureDetector>
   );
-}
-
-/**
- * Starts the drag one frame after touch-down. The list misses the end of a
- * shorter touch and would stay in its drag state.
- */
-function createTouchGesture(onDragStart: () => void): TapGesture {
-  let frameId = 0;
-  return Gesture.Tap()
-    .runOnJS(true)
-    .onBegin(() => {
-      frameId = requestAnimationFrame(() => onDragStart());
-    })
-    .onTouchesUp(() => cancelAnimationFrame(frameId));
 }
 
 const styles = StyleSheet.create({

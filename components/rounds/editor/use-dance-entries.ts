@@ -15,6 +15,7 @@ export type DanceEntries = {
   moveEntry(fromIndex: number, toIndex: number): void;
   setEntryLength(index: number, length: DanceLength): void;
   resetEntries(danceIds: readonly DanceId[]): void;
+  renewEntryKey(index: number): void;
 };
 
 /** The one writer of `danceIds` and `danceLengths`, which it keeps aligned. */
@@ -40,6 +41,14 @@ export function useDanceEntries(control: Control<RoundTemplate>): DanceEntries {
     danceLengths.field.onChange(nextEntries.map(({ length }) => length));
   }
 
+  function updateEntry(index: number, changes: Partial<DanceEntry>): void {
+    replaceEntries(
+      entries.map((entry, otherIndex) =>
+        otherIndex === index ? { ...entry, ...changes } : entry,
+      ),
+    );
+  }
+
   return {
     entries,
     error: danceIds.fieldState.error?.message,
@@ -51,13 +60,9 @@ export function useDanceEntries(control: Control<RoundTemplate>): DanceEntries {
       nextEntries.splice(toIndex, 0, ...nextEntries.splice(fromIndex, 1));
       replaceEntries(nextEntries);
     },
-    setEntryLength: (index, length) =>
-      replaceEntries(
-        entries.map((entry, otherIndex) =>
-          otherIndex === index ? { ...entry, length } : entry,
-        ),
-      ),
+    setEntryLength: (index, length) => updateEntry(index, { length }),
     resetEntries: (ids) => replaceEntries(ids.map(createEntry)),
+    renewEntryKey: (index) => updateEntry(index, { key: nextKeyRef.current++ }),
   };
 }
 
