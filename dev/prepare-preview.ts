@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync } from "expo-sqlite";
 
+import { seedGeneratedLibrary } from "@/dev/generated-library/seed-generated-library";
 import type { ResetMode } from "@/dev/reset-mode";
 import { seedSamples } from "@/dev/sample-library/seed-samples";
 import { openBlobStore, type BlobStore } from "@/dev/services/blob-store";
@@ -11,15 +12,20 @@ import type { AppServices } from "@/lib/services";
 /** Written last, so that an interrupted first launch starts again. */
 const INITIALIZED_KEY = "preview.isInitialized";
 
-async function addSamples(
+async function seedStorage(
   services: AppServices,
   blobStore: BlobStore,
+  resetMode: ResetMode,
 ): Promise<void> {
   const context = await createAppContext(services);
   try {
-    await seedSamples(context, (path, bytes) =>
-      blobStore.writeBlob(path, new Blob([bytes])),
-    );
+    if (resetMode.kind === "tracks") {
+      await seedGeneratedLibrary(context, resetMode.trackCount);
+    } else if (resetMode.kind === "samples") {
+      await seedSamples(context, (path, bytes) =>
+        blobStore.writeBlob(path, new Blob([bytes])),
+      );
+    }
   } finally {
     await context.database.close();
   }
@@ -38,9 +44,7 @@ export async function preparePreview(
   await deleteDatabaseAsync(DATABASE_NAME);
   localStorage.clear();
   await blobStore.deleteByPrefix("");
-  if (resetMode !== "fresh") {
-    await addSamples(services, blobStore);
-  }
+  await seedStorage(services, blobStore, resetMode ?? { kind: "samples" });
   localStorage.setItem(INITIALIZED_KEY, "true");
   return services;
 }

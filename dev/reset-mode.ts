@@ -1,15 +1,21 @@
-/** The URL parameters that reset the preview's storage. */
-const RESET_MODES = ["fresh", "samples"] as const;
+/** What the preview's storage holds after a reset. */
+export type ResetMode =
+  { kind: "fresh" | "samples" } | { kind: "tracks"; trackCount: number };
 
-export type ResetMode = (typeof RESET_MODES)[number];
+/** The URL parameters: `?fresh`, `?samples` and `?tracks=15000`. */
+const RESET_PARAMETERS = ["fresh", "samples", "tracks"] as const;
 
 /** Reads the parameter and removes it, so that a reload keeps the data. */
 function consumeResetMode(): ResetMode | null {
   const url = new URL(location.href);
-  const resetMode = RESET_MODES.find((mode) => url.searchParams.has(mode));
-  RESET_MODES.forEach((mode) => url.searchParams.delete(mode));
+  const kind = RESET_PARAMETERS.find((name) => url.searchParams.has(name));
+  const trackCount = Number(url.searchParams.get("tracks"));
+  RESET_PARAMETERS.forEach((name) => url.searchParams.delete(name));
   history.replaceState(history.state, "", url);
-  return resetMode ?? null;
+  if (kind === undefined) {
+    return null;
+  }
+  return kind === "tracks" ? { kind, trackCount } : { kind };
 }
 
 export const requestedResetMode = consumeResetMode();

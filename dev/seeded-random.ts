@@ -10,3 +10,14 @@ export function createSeededRandom(seed: number): RandomSource {
     },
   };
 }
+
+export function chooseItem<Item>(
+  random: RandomSource,
+  items: readonly Item[],
+): Item {
+  const item = items[Math.floor(random.getFraction() * items.length)];
+  if (item === undefined) {
+    throw new RangeError("items must not be empty.");
+  }
+  return item;
+}

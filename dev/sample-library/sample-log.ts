@@ -2,6 +2,7 @@ import { addHours, addSeconds, startOfDay, subDays } from "date-fns";
 
 import type { AppContext } from "@/lib/app-context";
 import { DEFAULT_DANCES } from "@/lib/dances/catalog";
+import type { Track } from "@/lib/library/track";
 import type { LogEntry, LogItem } from "@/lib/log/log-entry";
 import { selectCandidateTracks } from "@/lib/rounds/candidates";
 import { libraryIndexAtom } from "@/lib/rounds/library-index";
@@ -47,28 +48,34 @@ const PAST_SESSIONS: PastSession[] = [
   { templateId: "sample-latin", ageDays: 36, startHour: 10.75 },
 ];
 
-function createLogItem(
+function selectSampleTrack(
   { store }: AppContext,
   template: RoundTemplate,
-  { roundIndex, danceIndex, heatIndex, danceId, lengthSec }: ScheduledDance,
+  { roundIndex, heatIndex, danceId }: ScheduledDance,
   trackOffset: number,
-): LogItem {
-  const dance = DEFAULT_DANCES[danceId];
+): Track {
   const tracks = selectCandidateTracks(
     store.get(libraryIndexAtom),
     template,
-    dance,
+    DEFAULT_DANCES[danceId],
   );
   const track = tracks[(trackOffset + roundIndex + heatIndex) % tracks.length];
   if (!track) {
     throw new Error(`The sample library has no track for "${danceId}".`);
   }
+  return track;
+}
+
+export function createLogItem(
+  { roundIndex, danceIndex, heatIndex, danceId, lengthSec }: ScheduledDance,
+  track: Track,
+): LogItem {
   return {
     roundIndex,
     danceIndex,
     heatIndex,
     danceId,
-    danceName: dance.name,
+    danceName: DEFAULT_DANCES[danceId].name,
     trackId: track.id,
     trackTitle: track.title,
     playedSec: lengthSec,
@@ -99,7 +106,12 @@ export function createSampleLog(
       status: stoppedAfterPhaseCount === undefined ? "completed" : "aborted",
       items: phases
         .filter(({ kind }) => kind === "dance")
-        .map(({ dance }) => createLogItem(context, template, dance, index)),
+        .map(({ dance }) =>
+          createLogItem(
+            dance,
+            selectSampleTrack(context, template, dance, index),
+          ),
+        ),
     };
   });
 }
