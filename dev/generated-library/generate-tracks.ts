@@ -88,6 +88,7 @@ function generateTrack(
   const bpm = dance && dance.targetBpm * (0.91 + random.getFraction() * 0.18);
   const isTagged = dance !== null && random.getFraction() < 0.4;
   const taggedTempo = isTagged && bpm ? Math.round(bpm) : null;
+  const bpmSource = isTagged ? "tag" : "detected";
   const marker = isTagged ? ` (${dance.name} ${taggedTempo} BPM)` : "";
   const title = generateName(random, 5) + marker;
   const rating = chooseItem(random, [0, 0, 0, 1, 2, 3, 4, 5]);
@@ -109,7 +110,7 @@ function generateTrack(
     danceId,
     needsDanceReview: dance !== null && random.getFraction() < 0.02,
     bpm: taggedTempo ?? bpm,
-    bpmSource: isTagged ? "tag" : bpm ? "detected" : "none",
+    bpmSource: dance ? bpmSource : "none",
     rating,
     gainCorrectionDb: 0,
     skipStartSec: getDefaultSkipStartSec(danceId),
