@@ -22,7 +22,7 @@ export async function captureScreen(page: Page, name: string) {
     for (const colorScheme of ["light", "dark"] as const) {
       const variant = `${size}-${colorScheme}`;
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+      await waitForStableSheets(page);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}/${variant}.png`,
         animations: "disabled",
@@ -37,7 +37,22 @@ export async function captureScreen(page: Page, name: string) {
   }
   await page.emulateMedia({ colorScheme: "light" });
   await page.setViewportSize(initialViewport);
-  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await waitForStableSheets(page);
+}
+
+/** A sheet measures itself after a resize, and only then slides into position. */
+async function waitForStableSheets(page: Page) {
+  const readSheetPositions = () =>
+    page
+      .locator("[role=dialog] [role=heading]")
+      .evaluateAll((headings) =>
+        headings.map((heading) => heading.getBoundingClientRect().top),
+      );
+  await expect(async () => {
+    const initialPositions = await readSheetPositions();
+    await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+    expect(await readSheetPositions()).toEqual(initialPositions);
+  }).toPass({ intervals: [0] });
 }
 
 async function findViolations(page: Page) {
