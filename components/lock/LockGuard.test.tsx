@@ -107,6 +107,16 @@ it("opens with the recovery code", async () => {
   expect(queryContent()).toBeOnTheScreen();
 });
 
+it("drops the count of tries when the recovery form was opened", async () => {
+  await renderLockedApp({ initialUrl });
+  await typeWrongCodes(1);
+
+  await pressControl("Forgot the code?");
+  await pressControl("Back");
+
+  expect(screen.queryByText(/tries left/)).toBeNull();
+});
+
 it("names an unreadable secure store as the cause", async () => {
   const { services } = await renderLockedApp({ initialUrl });
   services.secureStore.isAccessible = false;

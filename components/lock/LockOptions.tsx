@@ -47,7 +47,7 @@ export default function LockOptions({
         <Banner
           icon="lock-outline"
           tone="info"
-          text="The lock is on. Anyone can still start a round."
+          text="Starting a round never needs the code."
         />
       ) : (
         <Banner

@@ -41,7 +41,7 @@ describe("without a lock", () => {
   it("refuses two different entries", async () => {
     await typeNewCode("0042", "42");
 
-    expect(screen.getByText(/two codes were different/)).toBeOnTheScreen();
+    expect(screen.getByText(/The codes differ/)).toBeOnTheScreen();
     expect((await readStoredLock(services)).status).toBe("off");
   });
 

@@ -28,7 +28,7 @@ export default function NewCodeSheet({
       onCodeSet(await setLockCode(context, code));
     } else {
       context.services.haptics.playEffect("error");
-      setError("The two codes were different. Start again.");
+      setError("The codes differ. Start again.");
       setFirstEntry(null);
     }
   });

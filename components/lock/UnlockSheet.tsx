@@ -17,7 +17,6 @@ export default function UnlockSheet({
 }): ReactNode {
   const { store } = useAppContext();
   const [isRecovering, setIsRecovering] = useState(false);
-  const { submit, error, remainingBlockSec } = useCodeAttempt(submitCode);
   return (
     <Sheet
       title={isRecovering ? "Forgot the code?" : "Enter code"}
@@ -26,21 +25,34 @@ export default function UnlockSheet({
       {isRecovering ? (
         <RecoveryForm onCancel={() => setIsRecovering(false)} />
       ) : (
-        <CodeEntry
-          prompt={UNLOCK_PROMPTS[scope]}
-          error={error}
-          remainingBlockSec={remainingBlockSec}
-          submitLabel="Unlock"
-          onSubmit={submit}
-          footer={
-            <Button
-              label="Forgot the code?"
-              variant="text"
-              onPress={() => setIsRecovering(true)}
-            />
-          }
-        />
+        <CodeForm scope={scope} onForgotCode={() => setIsRecovering(true)} />
       )}
     </Sheet>
+  );
+}
+
+function CodeForm({
+  scope,
+  onForgotCode,
+}: {
+  scope: LockScope;
+  onForgotCode(): void;
+}): ReactNode {
+  const { submit, error, remainingBlockSec } = useCodeAttempt(submitCode);
+  return (
+    <CodeEntry
+      prompt={UNLOCK_PROMPTS[scope]}
+      error={error}
+      remainingBlockSec={remainingBlockSec}
+      submitLabel="Unlock"
+      onSubmit={submit}
+      footer={
+        <Button
+          label="Forgot the code?"
+          variant="text"
+          onPress={onForgotCode}
+        />
+      }
+    />
   );
 }

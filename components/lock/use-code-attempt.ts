@@ -37,10 +37,7 @@ export function useCodeAttempt(
   });
   return {
     submit: attempt.run,
-    error:
-      remainingBlockSec > 0
-        ? "Too many wrong tries. Wait, then try again."
-        : error,
+    error: remainingBlockSec > 0 ? "Too many tries. Please wait." : error,
     remainingBlockSec,
   };
 }

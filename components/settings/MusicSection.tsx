@@ -30,7 +30,7 @@ export default function MusicSection(): ReactNode {
       <SwitchRow
         leading={<Icon name="volume-high" size={24} color="primary" />}
         title="Normalize loudness"
-        subtitle="Plays every track equally loud"
+        subtitle="All tracks equally loud"
         value={normalizeLoudness}
         onChange={(value) => update.run({ normalizeLoudness: value })}
       />

@@ -57,7 +57,7 @@ export default function SettingsScreen(): ReactNode {
               <PressableRow
                 icon="backup-restore"
                 title="Backup and restore"
-                subtitle="Take your ratings and rounds to a new device"
+                subtitle="Keep your ratings and rounds safe"
                 onPress={() => router.navigate("/settings/backup")}
               />
               <StorageRow />
