@@ -105,7 +105,7 @@ export function cancelRoundStop(context: AppContext): void {
   dispatchAction(context, { type: "cancelStop" });
 }
 
-/** Logs the round as aborted. A failed log write shows in the snackbar. */
+/** Logs the round as aborted. A failed log write shows in the message bar. */
 export function stopRound(context: AppContext): void {
   dispatchAction(context, { type: "stop" });
 }

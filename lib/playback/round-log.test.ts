@@ -185,7 +185,7 @@ describe("when the log cannot be written", () => {
     });
   });
 
-  it("reports the cause of a stopped round in the snackbar", async () => {
+  it("reports the cause of a stopped round in the message bar", async () => {
     const { context } = await startTestRound({ prepare: rejectLogWrites });
 
     stopRound(context);
