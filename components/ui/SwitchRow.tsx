@@ -32,6 +32,7 @@ export default function SwitchRow({
         <Row {...rowProps} />
       </Touchable>
       <Switch
+        accessible
         aria-label={rowProps.title}
         value={value}
         disabled={isDisabled}
