@@ -36,6 +36,28 @@ export function upsertRows<Table extends SQLiteTable>(
   );
 }
 
+/**
+ * Decodes the result of `select().from(table).values()`, several times faster
+ * than drizzle, which inspects the type of each column again for each value.
+ */
+export function decodeRows<Table extends SQLiteTable>(
+  table: Table,
+  rawRows: readonly unknown[][],
+): Rows<Table> {
+  const columns = Object.values(getTableColumns<SQLiteTable>(table));
+  // Copies of one object share its layout, which keeps their fields fast to read.
+  const emptyRow = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  return rawRows.map((values) => {
+    const row: Record<string, unknown> = { ...emptyRow };
+    columns.forEach((column, index) => {
+      if (values[index] !== null) {
+        row[column.name] = column.mapFromDriverValue(values[index]);
+      }
+    });
+    return row;
+  });
+}
+
 /** Returns the condition that `column` is one of `values`, however many. */
 export function isOneOf(column: SQLiteColumn, values: readonly string[]): SQL {
   return inArray(

@@ -2,7 +2,7 @@ import { gt } from "drizzle-orm";
 import { atom } from "jotai/vanilla";
 
 import type { AppContext, AppStore } from "@/lib/app-context";
-import { upsertRows } from "@/lib/database/bulk";
+import { decodeRows, upsertRows } from "@/lib/database/bulk";
 import type { Transaction } from "@/lib/database/database";
 import { tracksTable } from "@/lib/database/schema";
 import type { Track } from "@/lib/library/track";
@@ -65,9 +65,10 @@ async function readAllTracks({
         .from(tracksTable)
         .where(gt(tracksTable.id, lastId))
         .orderBy(tracksTable.id)
-        .limit(LOAD_PAGE_SIZE),
+        .limit(LOAD_PAGE_SIZE)
+        .values(),
     );
-    for (const track of page) {
+    for (const track of decodeRows(tracksTable, page)) {
       tracksById.set(track.id, track);
       lastId = track.id;
     }
