@@ -1,8 +1,9 @@
 import { atom } from "jotai/vanilla";
 
+import type { IndexEntry } from "@/lib/library/index-entries";
 import { playlistsAtom, type Playlist } from "@/lib/library/playlist-store";
 import { sortByName } from "@/lib/library/search-text";
-import { trackIndexAtom, type IndexEntry } from "@/lib/library/track-index";
+import { trackIndexAtom } from "@/lib/library/track-index";
 
 /** An album or a genre. `key` is `createNameKey(name)`. */
 export type Facet = { key: string; name: string; trackCount: number };

@@ -1,9 +1,10 @@
 import { atom, type Atom } from "jotai/vanilla";
 
 import { DANCE_IDS } from "@/lib/dances/catalog";
+import type { IndexEntry } from "@/lib/library/index-entries";
 import { compareKeys } from "@/lib/library/search-text";
 import type { Track } from "@/lib/library/track";
-import { trackIndexAtom, type IndexEntry } from "@/lib/library/track-index";
+import { trackIndexAtom } from "@/lib/library/track-index";
 import { tracksByIdAtom } from "@/lib/library/track-store";
 
 export const TRACK_ORDERS = [

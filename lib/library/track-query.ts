@@ -2,10 +2,10 @@ import { atom, type Atom, type Getter } from "jotai/vanilla";
 
 import type { DanceId } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
+import type { IndexEntry } from "@/lib/library/index-entries";
 import { playlistsAtom } from "@/lib/library/playlist-store";
 import { hasEveryWord, splitSearchWords } from "@/lib/library/search-text";
 import type { Track } from "@/lib/library/track";
-import type { IndexEntry } from "@/lib/library/track-index";
 import {
   ORDERED_INDEX_ATOMS,
   type TrackOrder,

@@ -5,6 +5,7 @@ import type { AppContext, AppStore } from "@/lib/app-context";
 import { decodeRows, upsertRows } from "@/lib/database/bulk";
 import type { Transaction } from "@/lib/database/database";
 import { tracksTable } from "@/lib/database/schema";
+import { addEntries, type IndexEntry } from "@/lib/library/index-entries";
 import type { Track } from "@/lib/library/track";
 
 const LOAD_PAGE_SIZE = 500;
@@ -30,6 +31,12 @@ export const isLibraryEmptyAtom = atom(
     get(libraryStatusAtom).state === "ready" && get(tracksByIdAtom).size === 0,
 );
 
+/**
+ * Where `trackIndexAtom` starts from. The load builds it page by page, because
+ * indexing a large library at once would freeze the screen.
+ */
+export const loadedEntriesAtom = atom<readonly IndexEntry[]>([]);
+
 const libraryLoadAtom = atom<Promise<void> | null>(null);
 
 /** Resolves once the tracks are in memory. Retries a load that failed. */
@@ -43,7 +50,9 @@ async function loadTracks(context: AppContext): Promise<void> {
   const { store } = context;
   store.set(libraryStatusAtom, { state: "loading" });
   try {
-    store.set(tracksByIdAtom, await readAllTracks(context));
+    const { tracksById, entries } = await readAllTracks(context);
+    store.set(loadedEntriesAtom, entries);
+    store.set(tracksByIdAtom, tracksById);
     store.set(libraryStatusAtom, { state: "ready" });
   } catch (error) {
     store.set(libraryLoadAtom, null);
@@ -52,11 +61,12 @@ async function loadTracks(context: AppContext): Promise<void> {
   }
 }
 
-async function readAllTracks({
-  database,
-  services,
-}: AppContext): Promise<Map<string, Track>> {
+async function readAllTracks({ database, services }: AppContext): Promise<{
+  tracksById: Map<string, Track>;
+  entries: IndexEntry[];
+}> {
   const tracksById = new Map<string, Track>();
+  let entries: IndexEntry[] = [];
   let lastId = "";
   while (true) {
     const page = await database.runQuery((orm) =>
@@ -68,12 +78,14 @@ async function readAllTracks({
         .limit(LOAD_PAGE_SIZE)
         .values(),
     );
-    for (const track of decodeRows(tracksTable, page)) {
+    const tracks = decodeRows(tracksTable, page);
+    entries = addEntries(entries, tracks);
+    for (const track of tracks) {
       tracksById.set(track.id, track);
       lastId = track.id;
     }
     if (page.length < LOAD_PAGE_SIZE) {
-      return tracksById;
+      return { tracksById, entries };
     }
     await services.clock.yieldToEventLoop();
   }
