@@ -4,7 +4,7 @@ import type { DanceId } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
 import type { IndexEntry } from "@/lib/library/index-entries";
 import { playlistsAtom } from "@/lib/library/playlist-store";
-import { hasEveryWord, splitSearchWords } from "@/lib/library/search-text";
+import { splitSearchWords } from "@/lib/library/search-text";
 import type { Track } from "@/lib/library/track";
 import {
   ORDERED_INDEX_ATOMS,
@@ -73,32 +73,45 @@ function filterEntries(
   searchText: string,
   { albumKeys, genreKeys }: TrackFilters,
 ): readonly IndexEntry[] {
-  const words = splitSearchWords(searchText);
-  return entries.filter(
-    (entry) =>
-      (albumKeys.length === 0 || albumKeys.includes(entry.albumKey)) &&
-      (genreKeys.length === 0 || genreKeys.includes(entry.genreKey)) &&
-      hasEveryWord(entry.searchText, words),
-  );
+  let matches = filterByValue(entries, albumKeys, (entry) => entry.albumKey);
+  matches = filterByValue(matches, genreKeys, (entry) => entry.genreKey);
+  for (const word of splitSearchWords(searchText)) {
+    matches = matches.filter((entry) => entry.searchText.includes(word));
+  }
+  return matches;
 }
 
 function filterTracks(
   get: Getter,
   tracks: readonly Track[],
   { danceIds, playlistIds, statuses }: TrackFilters,
-): Track[] {
-  const dances = get(dancesAtom);
-  const playlistTrackIds = new Set(
-    get(playlistsAtom)
-      .filter(({ id }) => playlistIds.includes(id))
-      .flatMap(({ trackIds }) => trackIds),
-  );
-  return tracks.filter(
-    (track) =>
-      (danceIds.length === 0 ||
-        (track.danceId !== null && danceIds.includes(track.danceId))) &&
-      (playlistIds.length === 0 || playlistTrackIds.has(track.id)) &&
-      (statuses.length === 0 ||
-        statuses.some((status) => STATUS_PREDICATES[status](track, dances))),
-  );
+): readonly Track[] {
+  let matches = filterByValue(tracks, danceIds, (track) => track.danceId);
+  if (playlistIds.length > 0) {
+    const trackIds = new Set(
+      get(playlistsAtom)
+        .filter(({ id }) => playlistIds.includes(id))
+        .flatMap((playlist) => playlist.trackIds),
+    );
+    matches = matches.filter(({ id }) => trackIds.has(id));
+  }
+  if (statuses.length > 0) {
+    const dances = get(dancesAtom);
+    matches = matches.filter((track) =>
+      statuses.some((status) => STATUS_PREDICATES[status](track, dances)),
+    );
+  }
+  return matches;
+}
+
+/** An empty `acceptedValues` accepts every item. */
+function filterByValue<Item, Value>(
+  items: readonly Item[],
+  acceptedValues: readonly Value[],
+  getValue: (item: Item) => Value,
+): readonly Item[] {
+  const values = new Set(acceptedValues);
+  return values.size === 0
+    ? items
+    : items.filter((item) => values.has(getValue(item)));
 }

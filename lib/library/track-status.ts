@@ -37,26 +37,19 @@ export type TrackCounts = {
 };
 
 export const trackCountsAtom = atom<TrackCounts>((get) => {
-  const tracks = get(tracksAtom);
   const dances = get(dancesAtom);
+  const { unassigned, toReview, missing } = STATUS_PREDICATES;
   const byDance: TrackCounts["byDance"] = {};
-  for (const { danceId } of tracks) {
-    if (danceId !== null) {
-      byDance[danceId] = (byDance[danceId] ?? 0) + 1;
+  const byStatus = { unassigned: 0, toReview: 0, missing: 0 };
+  get(tracksAtom).forEach((track) => {
+    if (track.danceId !== null) {
+      byDance[track.danceId] = (byDance[track.danceId] ?? 0) + 1;
     }
-  }
-  function countStatus(status: TrackStatus): number {
-    const hasStatus = STATUS_PREDICATES[status];
-    return tracks.filter((track) => hasStatus(track, dances)).length;
-  }
-  return {
-    byDance,
-    byStatus: {
-      unassigned: countStatus("unassigned"),
-      toReview: countStatus("toReview"),
-      missing: countStatus("missing"),
-    },
-  };
+    byStatus.unassigned += unassigned(track, dances) ? 1 : 0;
+    byStatus.toReview += toReview(track, dances) ? 1 : 0;
+    byStatus.missing += missing(track, dances) ? 1 : 0;
+  });
+  return { byDance, byStatus };
 });
 
 /** The tracks for which `needsDanceDecision` holds. */
