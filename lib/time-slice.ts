@@ -26,8 +26,10 @@ export async function mapInTimeSlices<Item, Result>(
   const yieldIfSliceExpired = createTimeSlicer(clock);
   const results: Result[] = [];
   for (const item of items) {
-    results.push(mapItem(item));
+    // Before the item, so that a single one does not wait for a timer, which
+    // Android freezes in the background.
     await yieldIfSliceExpired();
+    results.push(mapItem(item));
   }
   return results;
 }

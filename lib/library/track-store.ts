@@ -7,6 +7,7 @@ import type { Transaction } from "@/lib/database/database";
 import { tracksTable } from "@/lib/database/schema";
 import { addEntries, type IndexEntry } from "@/lib/library/index-entries";
 import type { Track } from "@/lib/library/track";
+import { mapInTimeSlices } from "@/lib/time-slice";
 
 const LOAD_PAGE_SIZE = 500;
 
@@ -116,14 +117,12 @@ export async function updateTracks(
   trackIds: readonly string[],
   update: (track: Track) => Track,
 ): Promise<void> {
-  const { database, store } = context;
+  const { database, services, store } = context;
   await ensureLibraryLoaded(context);
-  await database.runTransaction((transaction) => {
+  await database.runTransaction(async (transaction) => {
     const tracksById = store.get(tracksByIdAtom);
-    const updatedTracks = trackIds.flatMap((trackId) => {
-      const track = tracksById.get(trackId);
-      return track ? [update(track)] : [];
-    });
-    return writeTracks(store, transaction, updatedTracks);
+    const tracks = trackIds.flatMap((trackId) => tracksById.get(trackId) ?? []);
+    const updatedTracks = await mapInTimeSlices(services.clock, tracks, update);
+    await writeTracks(store, transaction, updatedTracks);
   });
 }
