@@ -7,3 +7,12 @@ export function toggleValue<Value>(
     ? values.filter((other) => other !== value)
     : [...values, value];
 }
+
+/** Appends `newItems`, and removes the items that have one of their ids. */
+export function upsertById<Item extends { id: string }>(
+  items: readonly Item[],
+  newItems: readonly Item[],
+): Item[] {
+  const newIds = new Set(newItems.map(({ id }) => id));
+  return [...items.filter(({ id }) => !newIds.has(id)), ...newItems];
+}

@@ -7,7 +7,7 @@ import { createLogItem } from "@/dev/sample-library/sample-log";
 import { chooseItem, createSeededRandom } from "@/dev/seeded-random";
 import type { AppContext } from "@/lib/app-context";
 import { DANCE_STYLES } from "@/lib/dances/catalog";
-import { writePlaylist, type Playlist } from "@/lib/library/playlist-store";
+import { writePlaylists, type Playlist } from "@/lib/library/playlist-store";
 import type { Track } from "@/lib/library/track";
 import { ensureLibraryLoaded, writeTracks } from "@/lib/library/track-store";
 import type { LogEntry } from "@/lib/log/log-entry";
@@ -15,7 +15,7 @@ import { writeLogEntries } from "@/lib/log/log-store";
 import { createDefaultTemplate } from "@/lib/rounds/default-template";
 import { buildRoundSchedule } from "@/lib/rounds/schedule";
 import type { RoundTemplate } from "@/lib/rounds/template";
-import { writeTemplate } from "@/lib/rounds/template-store";
+import { writeTemplates } from "@/lib/rounds/template-store";
 import type { RandomSource } from "@/lib/services";
 
 const PLAYLIST_COUNT = 20;
@@ -112,11 +112,7 @@ export async function seedGeneratedLibrary(
   await database.runTransaction(async (transaction) => {
     await writeTracks(store, transaction, tracks);
     await writeLogEntries(store, transaction, logEntries);
-    for (const playlist of playlists) {
-      await writePlaylist(store, transaction, playlist);
-    }
-    for (const template of templates) {
-      await writeTemplate(store, transaction, template);
-    }
+    await writePlaylists(store, transaction, playlists);
+    await writeTemplates(store, transaction, templates);
   });
 }

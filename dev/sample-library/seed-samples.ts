@@ -14,7 +14,7 @@ import type { Track } from "@/lib/library/track";
 import { assignDance } from "@/lib/library/track-edits";
 import { tracksAtom } from "@/lib/library/track-store";
 import { writeLogEntries } from "@/lib/log/log-store";
-import { writeTemplate } from "@/lib/rounds/template-store";
+import { writeTemplates } from "@/lib/rounds/template-store";
 import type { SourceFile } from "@/lib/services";
 
 /** Stores `bytes` at a path of the file store. */
@@ -81,7 +81,7 @@ function writeRoundsAndLog(context: AppContext): Promise<void> {
     for (const template of createSampleRounds(now, breakTrackIds)) {
       const entries = createSampleLog(context, template, now);
       const lastUsedAt = entries[0]?.startedAt ?? null;
-      await writeTemplate(store, transaction, { ...template, lastUsedAt });
+      await writeTemplates(store, transaction, [{ ...template, lastUsedAt }]);
       await writeLogEntries(store, transaction, entries);
     }
   });

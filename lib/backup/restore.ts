@@ -6,11 +6,11 @@ import { writeTargetBpm } from "@/lib/dances/dance-store";
 import type { Transaction } from "@/lib/database/database";
 import { UserFacingError } from "@/lib/errors";
 import { importJobAtom } from "@/lib/library/import/import-job";
-import { writePlaylist } from "@/lib/library/playlist-store";
+import { writePlaylists } from "@/lib/library/playlist-store";
 import { ensureLibraryLoaded, writeTracks } from "@/lib/library/track-store";
 import { requireUnlock } from "@/lib/lock/lock-guard";
 import { writeLogEntries } from "@/lib/log/log-store";
-import { writeTemplate } from "@/lib/rounds/template-store";
+import { writeTemplates } from "@/lib/rounds/template-store";
 import { writeSettings } from "@/lib/settings/settings-store";
 
 /** The number of records that a restore adds or changes. */
@@ -80,12 +80,8 @@ async function writePlan(
     ...plan.newTracks,
     ...plan.updatedTracks,
   ]);
-  for (const playlist of plan.playlists) {
-    await writePlaylist(store, transaction, playlist);
-  }
-  for (const template of plan.templates) {
-    await writeTemplate(store, transaction, template);
-  }
+  await writePlaylists(store, transaction, plan.playlists);
+  await writeTemplates(store, transaction, plan.templates);
   await writeLogEntries(store, transaction, plan.logEntries);
   await writeSettings(store, transaction, plan.settings);
   for (const [danceId, targetBpm] of plan.targetBpms) {

@@ -15,7 +15,7 @@ import {
 } from "@/lib/library/track-edits";
 import { tracksAtom, updateTracks } from "@/lib/library/track-store";
 import { writeLogEntries } from "@/lib/log/log-store";
-import { writeTemplate } from "@/lib/rounds/template-store";
+import { writeTemplates } from "@/lib/rounds/template-store";
 import { writeSettings } from "@/lib/settings/settings-store";
 import { encodeFakeAudioFile } from "@/test/fakes/fake-tag-reader";
 import { readPortableData, restoreFromText } from "@/test/support/backup";
@@ -121,7 +121,7 @@ async function createUsedDevice({ files, name, style, settings, jiveBpm }) {
     buildLogItem({ trackId, trackTitle: name }),
   );
   await database.runTransaction(async (transaction) => {
-    await writeTemplate(store, transaction, template);
+    await writeTemplates(store, transaction, [template]);
     await writeLogEntries(store, transaction, [buildLogEntry({ items })]);
     await writeSettings(store, transaction, settings);
     await writeTargetBpm(store, transaction, "latin-jive", jiveBpm);

@@ -8,7 +8,7 @@ import { UserFacingError } from "@/lib/errors";
 import {
   playlistsAtom,
   playlistSchema,
-  writePlaylist,
+  writePlaylists,
   type Playlist,
 } from "@/lib/library/playlist-store";
 import { ensureLibraryLoaded, tracksByIdAtom } from "@/lib/library/track-store";
@@ -50,11 +50,13 @@ export async function createPlaylist(
   const { services, store } = context;
   const id = services.crypto.createUuid();
   await runPlaylistTransaction(context, (transaction) =>
-    writePlaylist(store, transaction, {
-      id,
-      name: validateName(store, id, name),
-      trackIds: selectStoredTrackIds(store, trackIds),
-    }),
+    writePlaylists(store, transaction, [
+      {
+        id,
+        name: validateName(store, id, name),
+        trackIds: selectStoredTrackIds(store, trackIds),
+      },
+    ]),
   );
   return id;
 }
@@ -139,7 +141,7 @@ function updatePlaylist(
     if (!playlist) {
       throw new UserFacingError("This playlist has been deleted.");
     }
-    return writePlaylist(store, transaction, update(playlist));
+    return writePlaylists(store, transaction, [update(playlist)]);
   });
 }
 

@@ -2,6 +2,7 @@ import { atom } from "jotai/vanilla";
 import { z } from "zod";
 
 import type { AppContext, AppStore } from "@/lib/app-context";
+import { upsertById } from "@/lib/arrays";
 import type { Transaction } from "@/lib/database/database";
 import { playlistsTable, playlistTracksTable } from "@/lib/database/schema";
 import { replaceTrackIds, selectTrackIds } from "@/lib/database/track-lists";
@@ -41,22 +42,23 @@ export async function loadPlaylists({
   store.set(playlistsAtom, playlists);
 }
 
-/** Inserts or replaces `playlist`, whose `trackIds` must be unique. */
-export async function writePlaylist(
+/**
+ * Inserts or replaces `playlists`, whose `trackIds` must be unique. Publishes
+ * them together, since each publication checks every round's music again.
+ */
+export async function writePlaylists(
   store: AppStore,
   { orm, onCommit }: Transaction,
-  playlist: Playlist,
+  playlists: readonly Playlist[],
 ): Promise<void> {
-  const { id, name, trackIds } = playlist;
-  await orm
-    .insert(playlistsTable)
-    .values({ id, name })
-    .onConflictDoUpdate({ target: playlistsTable.id, set: { name } });
-  await replaceTrackIds(orm, playlistTracksTable, id, trackIds);
+  for (const { id, name, trackIds } of playlists) {
+    await orm
+      .insert(playlistsTable)
+      .values({ id, name })
+      .onConflictDoUpdate({ target: playlistsTable.id, set: { name } });
+    await replaceTrackIds(orm, playlistTracksTable, id, trackIds);
+  }
   onCommit(() =>
-    store.set(playlistsAtom, (playlists) => [
-      ...playlists.filter((other) => other.id !== id),
-      playlist,
-    ]),
+    store.set(playlistsAtom, (stored) => upsertById(stored, playlists)),
   );
 }

@@ -11,7 +11,7 @@ import {
   findTemplate,
   removeTemplate,
   templatesAtom,
-  writeTemplate,
+  writeTemplates,
 } from "@/lib/rounds/template-store";
 
 /** Returns an unsaved default template whose name no saved template has. */
@@ -42,13 +42,15 @@ export async function saveTemplate(
   }
   await database.runTransaction((transaction) => {
     const tracksById = store.get(tracksByIdAtom);
-    return writeTemplate(store, transaction, {
-      ...template,
-      breakTrackIds: [...new Set(template.breakTrackIds)].filter((trackId) =>
-        tracksById.has(trackId),
-      ),
-      lastUsedAt: findTemplate(store, template.id)?.lastUsedAt ?? null,
-    });
+    return writeTemplates(store, transaction, [
+      {
+        ...template,
+        breakTrackIds: [...new Set(template.breakTrackIds)].filter((trackId) =>
+          tracksById.has(trackId),
+        ),
+        lastUsedAt: findTemplate(store, template.id)?.lastUsedAt ?? null,
+      },
+    ]);
   });
   store.set(selectedTemplateIdAtom, template.id);
 }
@@ -89,7 +91,7 @@ export function markTemplateUsed(
     const template = findTemplate(store, templateId);
     if (template) {
       const lastUsedAt = getCurrentTimestamp(context);
-      await writeTemplate(store, transaction, { ...template, lastUsedAt });
+      await writeTemplates(store, transaction, [{ ...template, lastUsedAt }]);
     }
   });
 }

@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { atom } from "jotai/vanilla";
 
 import type { AppContext, AppStore } from "@/lib/app-context";
+import { upsertById } from "@/lib/arrays";
 import type { Transaction } from "@/lib/database/database";
 import { breakTracksTable, templatesTable } from "@/lib/database/schema";
 import { replaceTrackIds, selectTrackIds } from "@/lib/database/track-lists";
@@ -38,26 +39,24 @@ export async function loadTemplates({
 }
 
 /**
- * Inserts or replaces `template`. Validates it first, since a stored template
- * that is invalid would fail every later launch.
+ * Inserts or replaces `templates`. Validates them first, since a stored
+ * template that is invalid would fail every later launch.
  */
-export async function writeTemplate(
+export async function writeTemplates(
   store: AppStore,
   { orm, onCommit }: Transaction,
-  template: RoundTemplate,
+  templates: readonly RoundTemplate[],
 ): Promise<void> {
-  const validTemplate = roundTemplateSchema.parse(template);
-  const { id, breakTrackIds, ...options } = validTemplate;
-  await orm
-    .insert(templatesTable)
-    .values({ id, options })
-    .onConflictDoUpdate({ target: templatesTable.id, set: { options } });
-  await replaceTrackIds(orm, breakTracksTable, id, breakTrackIds);
+  const validTemplates = roundTemplateSchema.array().parse(templates);
+  for (const { id, breakTrackIds, ...options } of validTemplates) {
+    await orm
+      .insert(templatesTable)
+      .values({ id, options })
+      .onConflictDoUpdate({ target: templatesTable.id, set: { options } });
+    await replaceTrackIds(orm, breakTracksTable, id, breakTrackIds);
+  }
   onCommit(() =>
-    store.set(templatesAtom, (templates) => [
-      ...templates.filter((other) => other.id !== id),
-      validTemplate,
-    ]),
+    store.set(templatesAtom, (stored) => upsertById(stored, validTemplates)),
   );
 }
 

@@ -1,12 +1,12 @@
 import type { AppContext } from "@/lib/app-context";
 import { createAppContext } from "@/lib/create-app-context";
-import { writePlaylist, type Playlist } from "@/lib/library/playlist-store";
+import { writePlaylists, type Playlist } from "@/lib/library/playlist-store";
 import type { Track } from "@/lib/library/track";
 import { ensureLibraryLoaded, writeTracks } from "@/lib/library/track-store";
 import type { LogEntry } from "@/lib/log/log-entry";
 import { writeLogEntries } from "@/lib/log/log-store";
 import type { RoundTemplate } from "@/lib/rounds/template";
-import { writeTemplate } from "@/lib/rounds/template-store";
+import { writeTemplates } from "@/lib/rounds/template-store";
 import {
   createFakeServices,
   type FakeServices,
@@ -51,11 +51,7 @@ async function storeData(
   await database.runTransaction(async (transaction) => {
     await writeTracks(store, transaction, tracks);
     await writeLogEntries(store, transaction, logEntries);
-    for (const playlist of playlists) {
-      await writePlaylist(store, transaction, playlist);
-    }
-    for (const template of templates) {
-      await writeTemplate(store, transaction, template);
-    }
+    await writePlaylists(store, transaction, playlists);
+    await writeTemplates(store, transaction, templates);
   });
 }
