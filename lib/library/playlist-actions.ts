@@ -78,13 +78,7 @@ export function addTracksToPlaylist(
   playlistId: string,
   trackIds: readonly string[],
 ): Promise<void> {
-  return updatePlaylist(context, playlistId, (playlist) => ({
-    ...playlist,
-    trackIds: selectStoredTrackIds(
-      context.store,
-      playlist.trackIds.concat(trackIds),
-    ),
-  }));
+  return updateTrackIds(context, playlistId, (ids) => ids.concat(trackIds));
 }
 
 export function setPlaylistTracks(
@@ -92,10 +86,7 @@ export function setPlaylistTracks(
   playlistId: string,
   trackIds: readonly string[],
 ): Promise<void> {
-  return updatePlaylist(context, playlistId, (playlist) => ({
-    ...playlist,
-    trackIds: selectStoredTrackIds(context.store, trackIds),
-  }));
+  return updateTrackIds(context, playlistId, () => trackIds);
 }
 
 export function removeTracksFromPlaylist(
@@ -104,10 +95,9 @@ export function removeTracksFromPlaylist(
   trackIds: readonly string[],
 ): Promise<void> {
   const removedIds = new Set(trackIds);
-  return updatePlaylist(context, playlistId, (playlist) => ({
-    ...playlist,
-    trackIds: playlist.trackIds.filter((trackId) => !removedIds.has(trackId)),
-  }));
+  return updateTrackIds(context, playlistId, (ids) =>
+    ids.filter((id) => !removedIds.has(id)),
+  );
 }
 
 /**
@@ -126,6 +116,17 @@ export function deletePlaylist(
       ),
     );
   });
+}
+
+function updateTrackIds(
+  context: AppContext,
+  playlistId: string,
+  update: (trackIds: readonly string[]) => readonly string[],
+): Promise<void> {
+  return updatePlaylist(context, playlistId, (playlist) => ({
+    ...playlist,
+    trackIds: selectStoredTrackIds(context.store, update(playlist.trackIds)),
+  }));
 }
 
 function updatePlaylist(
