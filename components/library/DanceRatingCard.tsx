@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useEdit } from "@/components/hooks/use-edit";
@@ -11,11 +12,14 @@ import { formatDanceName } from "@/lib/dances/catalog";
 import type { Track } from "@/lib/library/track";
 import { assignDance, rateTracks } from "@/lib/library/track-edits";
 
+const RATING_TITLE_WIDTH = 84;
+
 export default function DanceRatingCard({
   track,
 }: {
   track: Track;
 }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const [isChoosingDance, setIsChoosingDance] = useState(false);
   const danceName = track.danceId ? formatDanceName(track.danceId) : "No dance";
   const rate = useEdit(rateTracks);
@@ -40,6 +44,7 @@ export default function DanceRatingCard({
         />
         <RatingRow
           title="Rating"
+          minTextWidth={RATING_TITLE_WIDTH * fontScale}
           rating={track.rating}
           onChange={(rating) => rate([track.id], rating)}
         />

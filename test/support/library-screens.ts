@@ -5,7 +5,7 @@ import type { FakeServices } from "@/test/fakes/fake-services";
 import { flushPendingWork } from "@/test/support/render-app";
 import { createTestContext } from "@/test/support/test-context";
 
-/** Returns the tracks that a relaunch on `services` would load, by id. */
+/** Returns the tracks that a relaunch on `services` would load, in id order. */
 export async function readStoredTracks(services: FakeServices) {
   const { store } = await createTestContext({}, services);
   return store.get(tracksAtom);
