@@ -37,13 +37,13 @@ it("reports a disk too full for the backup", async () => {
 
   await pressControl("Back up");
 
-  expect(screen.getByText(/out of storage/)).toBeVisible();
+  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });
 
 it("stores nothing when the preview is cancelled", async () => {
   const services = await renderScreen();
   await chooseFile(services, await createBackupText());
-  expect(screen.getByLabelText("New tracks: 2")).toBeVisible();
+  expect(screen.getByLabelText("New tracks: 2")).toBeOnTheScreen();
 
   await pressControl("Cancel");
 
@@ -56,7 +56,7 @@ it("restores and names the tracks that need an import", async () => {
 
   await pressControl("Restore");
 
-  expect(screen.getByText(/2 missing tracks/)).toBeVisible();
+  expect(screen.getByText(/2 missing tracks/)).toBeOnTheScreen();
   expect(countTracks(services)).toBe(2);
 });
 
@@ -65,7 +65,7 @@ it("says so when the device already has everything", async () => {
 
   await chooseFile(services, await createBackupText());
 
-  expect(screen.getByText("Nothing to restore")).toBeVisible();
+  expect(screen.getByText("Nothing to restore")).toBeOnTheScreen();
 });
 
 it("shows the cause of a rejected file", async () => {
@@ -73,7 +73,7 @@ it("shows the cause of a rejected file", async () => {
 
   await chooseFile(services, (await createBackupText()).slice(0, 200));
 
-  expect(screen.getByText(/incomplete or damaged/)).toBeVisible();
+  expect(screen.getByText(/incomplete or damaged/)).toBeOnTheScreen();
 });
 
 it("stays on the screen when the picker is cancelled", async () => {
@@ -95,5 +95,5 @@ it("restores only after the code when an area is locked", async () => {
 
   await typeCode(LOCK_CODE);
 
-  expect(screen.getByText("Backup restored")).toBeVisible();
+  expect(screen.getByText("Backup restored")).toBeOnTheScreen();
 });

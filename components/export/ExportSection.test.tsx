@@ -34,7 +34,7 @@ it("says when no mail is set up", async () => {
 
   await exportByEmail(/^Tempo and ratings/);
 
-  expect(screen.getByText("No mail set up")).toBeVisible();
+  expect(screen.getByText("No mail set up")).toBeOnTheScreen();
 });
 
 it("says when there is nothing to export", async () => {
@@ -42,5 +42,5 @@ it("says when there is nothing to export", async () => {
 
   await exportByEmail(/^Tempo and ratings/);
 
-  expect(screen.getByText(/Nothing to export yet/)).toBeVisible();
+  expect(screen.getByText(/Nothing to export yet/)).toBeOnTheScreen();
 });

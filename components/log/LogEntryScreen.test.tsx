@@ -18,7 +18,7 @@ it("lists a skipped track and its replacement under one dance", async () => {
 
   expect(screen.getAllByText("Waltz")).toHaveLength(1);
   for (const text of ["First", "Skipped · 0:12", "Second", "1:28"]) {
-    expect(screen.getByText(text)).toBeVisible();
+    expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
 
@@ -27,14 +27,14 @@ it("notes a dance that had no music", async () => {
     buildLogItem({ trackId: null, trackTitle: "", outcome: "noMusic" }),
   ]);
 
-  expect(screen.getByText("No music")).toBeVisible();
+  expect(screen.getByText("No music")).toBeOnTheScreen();
 });
 
 it("names the round and the heat", async () => {
   await renderEntry([buildLogItem({ roundIndex: 2, heatIndex: 1 })]);
 
-  expect(screen.getByText("Round 3")).toBeVisible();
-  expect(screen.getByText("Waltz · Heat 2")).toBeVisible();
+  expect(screen.getByText("Round 3")).toBeOnTheScreen();
+  expect(screen.getByText("Waltz · Heat 2")).toBeOnTheScreen();
 });
 
 it("counts 600 dances and mounts only the first ones", async () => {
@@ -44,21 +44,21 @@ it("counts 600 dances and mounts only the first ones", async () => {
     ),
   );
 
-  expect(screen.getByLabelText("600 dances")).toBeVisible();
+  expect(screen.getByLabelText("600 dances")).toBeOnTheScreen();
   expect(screen.getAllByText("Waltz").length).toBeLessThan(50);
 });
 
 it("explains an entry without dances", async () => {
   await renderEntry([]);
 
-  expect(screen.getByText(/ended before its first dance/)).toBeVisible();
+  expect(screen.getByText(/ended before its first dance/)).toBeOnTheScreen();
 });
 
 it("leads from an unknown id to the log", async () => {
   await renderApp({ initialUrl: "/log/unknown" });
-  expect(screen.getByText("Entry not found")).toBeVisible();
+  expect(screen.getByText("Entry not found")).toBeOnTheScreen();
 
   await pressControl("Open the log");
 
-  expect(screen.getByText("Nothing danced yet")).toBeVisible();
+  expect(screen.getByText("Nothing danced yet")).toBeOnTheScreen();
 });

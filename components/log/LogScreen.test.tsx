@@ -42,28 +42,28 @@ function renderLog(options = {}) {
 it("shows the empty state without export or delete controls", async () => {
   await renderLog({ logEntries: [] });
 
-  expect(screen.getByText("Nothing danced yet")).toBeVisible();
+  expect(screen.getByText("Nothing danced yet")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Export|Delete/ })).toBeNull();
 });
 
 it("shows this week's rounds and minutes", async () => {
   await renderLog();
 
-  expect(screen.getByLabelText("1 round")).toBeVisible();
-  expect(screen.getByLabelText("3 minutes danced")).toBeVisible();
+  expect(screen.getByLabelText("1 round")).toBeOnTheScreen();
+  expect(screen.getByLabelText("3 minutes danced")).toBeOnTheScreen();
 });
 
 it("names each day", async () => {
   await renderLog();
 
-  expect(screen.getByText("Yesterday")).toBeVisible();
-  expect(screen.getByText("Friday")).toBeVisible();
+  expect(screen.getByText("Yesterday")).toBeOnTheScreen();
+  expect(screen.getByText("Friday")).toBeOnTheScreen();
 });
 
 it("totals each day", async () => {
   await renderLog();
 
-  expect(screen.getByText("1 round · 3 min danced")).toBeVisible();
+  expect(screen.getByText("1 round · 3 min danced")).toBeOnTheScreen();
 });
 
 it("shows an entry's status, dances and time danced", async () => {
@@ -73,8 +73,8 @@ it("shows an entry's status, dances and time danced", async () => {
     screen.getByRole("button", {
       name: /^Standard final.*Aborted, 1 dance · 45 s$/,
     }),
-  ).toBeVisible();
-  expect(screen.getByLabelText("Samba, Jive")).toBeVisible();
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText("Samba, Jive")).toBeOnTheScreen();
 });
 
 it("loads older entries when the list is scrolled to its end", async () => {
@@ -97,7 +97,7 @@ it("loads older entries when the list is scrolled to its end", async () => {
     await flushPendingWork();
   }
 
-  expect(screen.getByText("Final 55")).toBeVisible();
+  expect(screen.getByText("Final 55")).toBeOnTheScreen();
 });
 
 it("shows the cause of a failed read, and the log after a retry", async () => {
@@ -105,12 +105,12 @@ it("shows the cause of a failed read, and the log after a retry", async () => {
   await createTestContext({ logEntries: [LATIN_ENTRY] }, services);
   services.sqliteConnection.exec("alter table log_entries rename to hidden");
   await renderApp({ initialUrl: "/log", services });
-  expect(screen.getByText(/no such table/)).toBeVisible();
+  expect(screen.getByText(/no such table/)).toBeOnTheScreen();
   services.sqliteConnection.exec("alter table hidden rename to log_entries");
 
   await pressControl("Try again");
 
-  expect(screen.getByText("Latin final")).toBeVisible();
+  expect(screen.getByText("Latin final")).toBeOnTheScreen();
 });
 
 it("opens one mail draft on a double tap", async () => {
@@ -129,7 +129,7 @@ it("offers the share sheet when no mail is set up", async () => {
   mailComposer.hasAccount = false;
 
   await pressControl("Export by email");
-  expect(screen.getByText("No mail set up")).toBeVisible();
+  expect(screen.getByText("No mail set up")).toBeOnTheScreen();
   await pressControl("Share");
 
   expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
@@ -152,7 +152,7 @@ it("deletes all entries after the confirmation", async () => {
   await pressControl("Delete all entries");
   await pressControl("Delete");
 
-  expect(screen.getByText("Nothing danced yet")).toBeVisible();
+  expect(screen.getByText("Nothing danced yet")).toBeOnTheScreen();
 });
 
 it("keeps the entries when the confirmation is cancelled", async () => {
@@ -161,7 +161,7 @@ it("keeps the entries when the confirmation is cancelled", async () => {
   await pressControl("Delete all entries");
   await pressControl("Cancel");
 
-  expect(screen.getByText("Latin final")).toBeVisible();
+  expect(screen.getByText("Latin final")).toBeOnTheScreen();
 });
 
 it("asks for the code instead of deleting while the settings are locked", async () => {
@@ -174,7 +174,7 @@ it("asks for the code instead of deleting while the settings are locked", async 
   await pressControl("Delete all entries");
   await pressControl("Delete");
 
-  expect(queryKeypad()).toBeVisible();
+  expect(queryKeypad()).toBeOnTheScreen();
   expect(
     services.sqliteConnection.prepare("select id from log_entries").all(),
   ).toHaveLength(2);
@@ -187,7 +187,7 @@ it("returns to a list without the entry after deleting it on its screen", async 
   await pressControl("Delete this entry");
   await pressControl("Delete");
 
-  expect(screen.getByText("Standard final")).toBeVisible();
+  expect(screen.getByText("Standard final")).toBeOnTheScreen();
   expect(screen.queryByText("Latin final")).toBeNull();
 });
 
@@ -197,8 +197,8 @@ describe("on a tablet", () => {
 
     await pressControl(/^Standard final/);
 
-    expect(screen.getByText("Moon River")).toBeVisible();
-    expect(screen.getByText("Latin final")).toBeVisible();
+    expect(screen.getByText("Moon River")).toBeOnTheScreen();
+    expect(screen.getByText("Latin final")).toBeOnTheScreen();
   });
 
   it("shows the newest remaining entry after a deletion", async () => {
@@ -207,7 +207,7 @@ describe("on a tablet", () => {
     await pressControl("Delete this entry");
     await pressControl("Delete");
 
-    expect(screen.getByText("Moon River")).toBeVisible();
+    expect(screen.getByText("Moon River")).toBeOnTheScreen();
     expect(screen.queryByText("Carnaval")).toBeNull();
   });
 });

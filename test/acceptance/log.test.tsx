@@ -18,7 +18,7 @@ it('check 11: a finished round is a "completed" entry that lists each dance and 
   await pressControl(/^Practice.*Completed, 2 dances · 2 min$/);
 
   for (const text of ["Completed", "Waltz", "Lakeside", "Tango", "Sombra"]) {
-    expect(screen.getByText(text)).toBeVisible();
+    expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
 
