@@ -5,7 +5,6 @@ import {
   type ICommonTagsResult,
 } from "music-metadata";
 
-import { repairLegacyEncoding } from "@/lib/library/import/legacy-encoding";
 import { MAX_RATING } from "@/lib/library/track";
 import type { AudioTags } from "@/lib/services";
 
@@ -17,7 +16,7 @@ const CONTROL_CHARACTER_PATTERN = /[\u0000-\u001f\ufeff]+/g;
 const TEMPO_TAG_PATTERN = /(?:^|:)(?:T?BPM|TBP|tmpo)$/i;
 
 function cleanText(text = ""): string {
-  return repairLegacyEncoding(text)
+  return text
     .slice(0, MAX_TEXT_LENGTH)
     .replace(CONTROL_CHARACTER_PATTERN, " ")
     .trim();
