@@ -39,7 +39,7 @@ async function playSingleTrackToItsEnd() {
   return audioSystem;
 }
 
-it("leads to the Library when there is no music", async () => {
+it("offers the import when there is no music", async () => {
   await openEndlessTab([]);
 
   expect(

@@ -5,9 +5,9 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import DanceGrid from "@/components/endless/DanceGrid";
 import { useAction } from "@/components/hooks/use-action";
+import ImportButton from "@/components/import/ImportButton";
 import LibraryGate from "@/components/library/LibraryGate";
 import TrackPicker from "@/components/library/TrackPicker";
-import Button from "@/components/ui/Button";
 import PressableRow from "@/components/ui/PressableRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
@@ -32,10 +32,7 @@ export default function EndlessScreen(): ReactNode {
             title="No music yet"
             message="Once your music is in the library, pick a dance here and it plays for as long as you like."
           >
-            <Button
-              label="Set up music"
-              onPress={() => router.navigate("/library")}
-            />
+            <ImportButton label="Set up music" />
           </StateView>
         ) : (
           <MusicChooser />
