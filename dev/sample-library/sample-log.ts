@@ -1,4 +1,7 @@
-import { addHours, addSeconds, startOfDay, subDays } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { addSeconds } from "date-fns/addSeconds";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 
 import type { AppContext } from "@/lib/app-context";
 import { DEFAULT_DANCES } from "@/lib/dances/catalog";

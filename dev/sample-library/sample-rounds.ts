@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 
 import { PASO_DOBLE_ID, type DanceStyle } from "@/lib/dances/catalog";
 import { createDefaultTemplate } from "@/lib/rounds/default-template";
