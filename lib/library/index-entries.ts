@@ -54,7 +54,8 @@ function createEntry(track: Track): IndexEntry {
     album,
     genre,
     importedAt,
-    searchText: `${foldedTitle} ${foldedArtist} ${foldText(album)}`,
+    // V8 would defer a concatenation, and the first search would pay for it.
+    searchText: [foldedTitle, foldedArtist, foldText(album)].join(" "),
     titleSortKey: createSortKey(foldedTitle),
     artistSortKey: createSortKey(foldedArtist),
     albumKey: createNameKey(album),
