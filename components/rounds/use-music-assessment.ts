@@ -4,9 +4,9 @@ import { useMemo } from "react";
 import { dancesAtom } from "@/lib/dances/dance-store";
 import { libraryStatusAtom } from "@/lib/library/track-store";
 import { libraryIndexAtom } from "@/lib/rounds/library-index";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
 import {
   assessMusic,
-  type DanceMusic,
   type MusicCriteria,
 } from "@/lib/rounds/music-availability";
 

@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import Chip from "@/components/ui/Chip";
 import { SPACING } from "@/lib/theme";
+
+/** At a font scale of 1, the window width that each chip in one row needs. */
+const MIN_WIDTH_PER_CHIP = 90;
 
 type ChipGroupProps<Value extends string> = {
   label: string;
@@ -18,6 +21,8 @@ export default function ChipGroup<Value extends string>({
   value,
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = width / fontScale >= options.length * MIN_WIDTH_PER_CHIP;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -27,7 +32,7 @@ export default function ChipGroup<Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.chip}
+          style={[styles.chip, !fitsOneRow && styles.halfRowChip]}
         />
       ))}
     </View>
@@ -37,4 +42,5 @@ export default function ChipGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   chip: { flexGrow: 1 },
+  halfRowChip: { minWidth: "45%" },
 });

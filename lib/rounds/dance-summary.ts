@@ -10,7 +10,7 @@ import {
 import { convertToBarsPerMinute, type TempoUnit } from "@/lib/dances/tempo";
 import { formatCount, formatDuration } from "@/lib/format";
 import { computeTempoRange } from "@/lib/rounds/candidates";
-import type { DanceMusic } from "@/lib/rounds/music-availability";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
 import type { DanceLength } from "@/lib/rounds/template";
 
 /** Formats as "Waltz", or as "Smooth Waltz" in a round of another style. */

@@ -19,7 +19,7 @@ import {
   formatDanceLength,
   formatDanceNameInStyle,
 } from "@/lib/rounds/dance-summary";
-import type { DanceMusic } from "@/lib/rounds/music-availability";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
 import { joinSummaryParts } from "@/lib/rounds/template-summary";
 import { SPACING } from "@/lib/theme";
 

@@ -15,7 +15,7 @@ import {
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import SectionLabel from "@/components/ui/SectionLabel";
-import type { DanceMusic } from "@/lib/rounds/music-availability";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
 import { TEMPLATE_LIMITS } from "@/lib/rounds/template";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 

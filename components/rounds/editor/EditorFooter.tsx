@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useEditedTemplate } from "@/components/rounds/editor/use-edited-template";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
-import type { DanceMusic } from "@/lib/rounds/music-availability";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import {
   describeTotalTimeScope,

@@ -4,6 +4,7 @@ import LengthRow from "@/components/rounds/editor/LengthRow";
 import OptionGroupCard from "@/components/rounds/editor/OptionGroupCard";
 import { useEditedTemplate } from "@/components/rounds/editor/use-edited-template";
 import { useTemplateField } from "@/components/rounds/editor/use-template-field";
+import Row from "@/components/ui/Row";
 import StepperRow from "@/components/ui/StepperRow";
 import SwitchRow from "@/components/ui/SwitchRow";
 import { hasRoundRest } from "@/lib/rounds/option-summaries";
@@ -27,25 +28,29 @@ export default function HeatOptions(): ReactNode {
         {...TEMPLATE_LIMITS.heatCount}
         {...heatCount}
       />
-      <SwitchRow
-        title="Same track for all heats"
-        subtitle="As in a competition"
-        isDisabled={heatCount.value === 1}
-        {...sameTrackForHeats}
-      />
-      <SwitchRow
-        title="Own rest between rounds"
-        subtitle={
-          isRestUsed
-            ? "Otherwise as long as a break"
-            : "For several rounds with timed breaks"
-        }
-        isDisabled={!isRestUsed}
-        value={roundRestSec.value !== null}
-        onChange={(isOn) =>
-          roundRestSec.onChange(isOn ? INITIAL_REST_SEC : null)
-        }
-      />
+      {heatCount.value > 1 && (
+        <SwitchRow
+          title="Same track for all heats"
+          subtitle="As in a competition"
+          {...sameTrackForHeats}
+        />
+      )}
+      {isRestUsed ? (
+        <SwitchRow
+          title="Own rest between rounds"
+          subtitle="Otherwise as long as a break"
+          value={roundRestSec.value !== null}
+          onChange={(isOn) =>
+            roundRestSec.onChange(isOn ? INITIAL_REST_SEC : null)
+          }
+        />
+      ) : (
+        <Row
+          title="Rest between rounds"
+          titleColor="textMuted"
+          subtitle="Needs several rounds with timed breaks"
+        />
+      )}
       {isRestUsed && roundRestSec.value !== null && (
         <LengthRow
           title="Rest"

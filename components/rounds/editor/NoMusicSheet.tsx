@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import DanceTile from "@/components/ui/DanceTile";
-import type { DanceMusic } from "@/lib/rounds/music-availability";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
 import { formatNoMusicWarning } from "@/lib/rounds/template-summary";
 import { SPACING } from "@/lib/theme";
 

@@ -18,10 +18,8 @@ import { useMusicAssessment } from "@/components/rounds/use-music-assessment";
 import { navigateBack } from "@/components/ui/navigate-back";
 import Screen from "@/components/ui/Screen";
 import ScreenHeader from "@/components/ui/ScreenHeader";
-import {
-  loadDancesWithoutMusic,
-  type DanceMusic,
-} from "@/lib/rounds/music-availability";
+import type { DanceMusic } from "@/lib/rounds/dance-music";
+import { loadDancesWithoutMusic } from "@/lib/rounds/music-availability";
 import { roundTemplateSchema, type RoundTemplate } from "@/lib/rounds/template";
 import { saveTemplate } from "@/lib/rounds/template-actions";
 

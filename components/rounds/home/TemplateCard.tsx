@@ -54,7 +54,7 @@ export default function TemplateCard({
         >
           <View style={styles.heading}>
             <View style={styles.overline}>
-              <AppText variant="sectionLabel">
+              <AppText variant="sectionLabel" style={styles.styleName}>
                 {STYLE_NAMES[template.style].full}
               </AppText>
               <AppText variant="secondary">{lastUsedText}</AppText>
@@ -87,10 +87,10 @@ const styles = StyleSheet.create({
   overline: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
+    alignItems: "baseline",
     columnGap: SPACING.sm,
   },
+  styleName: { flexGrow: 1, flexBasis: "40%" },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   // A thicker border on the card itself would shift its content.
   outline: {
