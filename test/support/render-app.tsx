@@ -74,6 +74,7 @@ export async function pressControl(name: string | RegExp, role = "button") {
 
 export async function toggleSwitch(name: string) {
   const control = screen.getByRole("switch", { name });
-  fireEvent(control, "valueChange", !control.props.value);
+  // The native switch has `value` on iOS and `on` on Android.
+  fireEvent(control, "valueChange", !(control.props.value ?? control.props.on));
   await flushPendingWork();
 }
