@@ -42,5 +42,5 @@ export default function ChipGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   chip: { flexGrow: 1 },
-  halfRowChip: { minWidth: "45%" },
+  halfRowChip: { flexBasis: "45%" },
 });
