@@ -1,1 +1,1 @@
-export { default } from "@/components/library/LibraryScreen";
+export { default } from "@/components/library/list/LibraryScreen";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import PlaylistScreen from "@/components/library/PlaylistScreen";
+import PlaylistScreen from "@/components/library/playlists/PlaylistScreen";
 
 export default function PlaylistRoute(): ReactNode {
   const { playlistId } = useLocalSearchParams<{ playlistId: string }>();

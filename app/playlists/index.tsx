@@ -1,1 +1,1 @@
-export { default } from "@/components/library/PlaylistsScreen";
+export { default } from "@/components/library/playlists/PlaylistsScreen";

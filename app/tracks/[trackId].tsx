@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import TrackScreen from "@/components/library/TrackScreen";
+import TrackScreen from "@/components/library/track/TrackScreen";
 
 export default function TrackRoute(): ReactNode {
   const { trackId } = useLocalSearchParams<{ trackId: string }>();

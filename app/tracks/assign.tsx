@@ -1,1 +1,1 @@
-export { default } from "@/components/library/AssignScreen";
+export { default } from "@/components/library/assign/AssignScreen";

@@ -7,7 +7,7 @@ import { useAppContext } from "@/components/hooks/use-app-context";
 import DanceCountGrid from "@/components/import/DanceCountGrid";
 import ImportTotals from "@/components/import/ImportTotals";
 import RejectedFiles from "@/components/import/RejectedFiles";
-import AssignBanner from "@/components/library/AssignBanner";
+import AssignBanner from "@/components/library/assign/AssignBanner";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
 import Button, { type ButtonProps } from "@/components/ui/Button";

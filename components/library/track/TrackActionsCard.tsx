@@ -1,8 +1,8 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 
-import AddToPlaylistSheet from "@/components/library/AddToPlaylistSheet";
-import DeleteTracksSheet from "@/components/library/DeleteTracksSheet";
+import AddToPlaylistSheet from "@/components/library/edit-sheets/AddToPlaylistSheet";
+import DeleteTracksSheet from "@/components/library/edit-sheets/DeleteTracksSheet";
 import PressableRow from "@/components/ui/PressableRow";
 import RowGroup from "@/components/ui/RowGroup";
 import { sortedPlaylistsAtom } from "@/lib/library/facets";

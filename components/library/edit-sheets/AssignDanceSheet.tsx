@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
 import DanceGrid from "@/components/library/DanceGrid";
-import type { TrackSheetProps } from "@/components/library/track-sheet-props";
+import type { TrackSheetProps } from "@/components/library/edit-sheets/track-sheet-props";
 import Button from "@/components/ui/Button";
 import Sheet from "@/components/ui/Sheet";
 import { formatDanceName, type DanceId } from "@/lib/dances/catalog";

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useAction } from "@/components/hooks/use-action";
 import { useAppContext } from "@/components/hooks/use-app-context";
 import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
-import AssignStep from "@/components/library/AssignStep";
+import AssignStep from "@/components/library/assign/AssignStep";
 import { returnToLibrary } from "@/components/library/navigation";
 import { useTrack } from "@/components/library/use-track";
 import Button from "@/components/ui/Button";

@@ -2,8 +2,8 @@ import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { FilterDefinition } from "@/components/library/filter-definitions";
-import FilterOptionList from "@/components/library/FilterOptionList";
+import type { FilterDefinition } from "@/components/library/list/filter-definitions";
+import FilterOptionList from "@/components/library/list/FilterOptionList";
 import Chip from "@/components/ui/Chip";
 import Sheet from "@/components/ui/Sheet";
 

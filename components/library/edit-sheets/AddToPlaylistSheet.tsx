@@ -2,8 +2,8 @@ import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
-import PlaylistNameSheet from "@/components/library/PlaylistNameSheet";
-import type { TrackSheetProps } from "@/components/library/track-sheet-props";
+import PlaylistNameSheet from "@/components/library/playlists/PlaylistNameSheet";
+import type { TrackSheetProps } from "@/components/library/edit-sheets/track-sheet-props";
 import PressableRow from "@/components/ui/PressableRow";
 import Sheet from "@/components/ui/Sheet";
 import type { AppStore } from "@/lib/app-context";

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
 import { openPlaylist } from "@/components/library/navigation";
-import PlaylistNameSheet from "@/components/library/PlaylistNameSheet";
+import PlaylistNameSheet from "@/components/library/playlists/PlaylistNameSheet";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import PressableRow from "@/components/ui/PressableRow";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import TempoGauge from "@/components/library/TempoGauge";
+import TempoGauge from "@/components/library/track/TempoGauge";
 import AppText from "@/components/ui/AppText";
 import type { Dance } from "@/lib/dances/catalog";
 import { formatTempo } from "@/lib/dances/tempo";

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAction } from "@/components/hooks/use-action";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import DanceGrid from "@/components/library/DanceGrid";
-import PreviewCard from "@/components/library/PreviewCard";
+import PreviewCard from "@/components/library/track/PreviewCard";
 import AppText from "@/components/ui/AppText";
 import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";

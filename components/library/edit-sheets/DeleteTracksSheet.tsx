@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
-import type { TrackSheetProps } from "@/components/library/track-sheet-props";
+import type { TrackSheetProps } from "@/components/library/edit-sheets/track-sheet-props";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import { formatCount } from "@/lib/format";
 import { deleteTracks } from "@/lib/library/track-deletion";

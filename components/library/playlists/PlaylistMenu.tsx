@@ -3,7 +3,7 @@ import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
-import PlaylistNameSheet from "@/components/library/PlaylistNameSheet";
+import PlaylistNameSheet from "@/components/library/playlists/PlaylistNameSheet";
 import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import IconButton from "@/components/ui/IconButton";

@@ -1,11 +1,11 @@
 import { useState, type ComponentType, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AddToPlaylistSheet from "@/components/library/AddToPlaylistSheet";
-import AssignDanceSheet from "@/components/library/AssignDanceSheet";
-import DeleteTracksSheet from "@/components/library/DeleteTracksSheet";
-import RateTracksSheet from "@/components/library/RateTracksSheet";
-import type { TrackSheetProps } from "@/components/library/track-sheet-props";
+import AddToPlaylistSheet from "@/components/library/edit-sheets/AddToPlaylistSheet";
+import AssignDanceSheet from "@/components/library/edit-sheets/AssignDanceSheet";
+import DeleteTracksSheet from "@/components/library/edit-sheets/DeleteTracksSheet";
+import RateTracksSheet from "@/components/library/edit-sheets/RateTracksSheet";
+import type { TrackSheetProps } from "@/components/library/edit-sheets/track-sheet-props";
 import AppText from "@/components/ui/AppText";
 import Icon, { type IconName } from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useImport } from "@/components/import/use-import";
-import DanceRatingCard from "@/components/library/DanceRatingCard";
-import HighlightCard from "@/components/library/HighlightCard";
-import PreviewCard from "@/components/library/PreviewCard";
-import SoundCard from "@/components/library/SoundCard";
-import TempoCard from "@/components/library/TempoCard";
-import TrackActionsCard from "@/components/library/TrackActionsCard";
+import DanceRatingCard from "@/components/library/track/DanceRatingCard";
+import HighlightCard from "@/components/library/track/HighlightCard";
+import PreviewCard from "@/components/library/track/PreviewCard";
+import SoundCard from "@/components/library/track/SoundCard";
+import TempoCard from "@/components/library/track/TempoCard";
+import TrackActionsCard from "@/components/library/track/TrackActionsCard";
 import Banner from "@/components/ui/Banner";
 import ScreenContent from "@/components/ui/ScreenContent";
 import { PASO_DOBLE_ID } from "@/lib/dances/catalog";

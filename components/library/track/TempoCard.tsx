@@ -3,9 +3,9 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
-import TapTempoPad from "@/components/library/TapTempoPad";
-import TempoReadout from "@/components/library/TempoReadout";
-import TypeTempoSheet from "@/components/library/TypeTempoSheet";
+import TapTempoPad from "@/components/library/track/TapTempoPad";
+import TempoReadout from "@/components/library/track/TempoReadout";
+import TypeTempoSheet from "@/components/library/track/TypeTempoSheet";
 import AppText from "@/components/ui/AppText";
 import Badge from "@/components/ui/Badge";
 import Banner from "@/components/ui/Banner";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
-import type { TrackSheetProps } from "@/components/library/track-sheet-props";
+import type { TrackSheetProps } from "@/components/library/edit-sheets/track-sheet-props";
 import Button from "@/components/ui/Button";
 import RatingInput from "@/components/ui/RatingInput";
 import Sheet from "@/components/ui/Sheet";

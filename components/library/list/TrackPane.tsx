@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import TrackDetail from "@/components/library/TrackDetail";
+import TrackDetail from "@/components/library/track/TrackDetail";
 import { useTrack } from "@/components/library/use-track";
 import StateView from "@/components/ui/StateView";
 

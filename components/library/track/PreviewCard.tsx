@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useAppContext } from "@/components/hooks/use-app-context";
-import PreviewSeekBar from "@/components/library/PreviewSeekBar";
+import PreviewSeekBar from "@/components/library/track/PreviewSeekBar";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import DanceTile from "@/components/ui/DanceTile";

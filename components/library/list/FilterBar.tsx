@@ -2,8 +2,8 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { FILTER_DEFINITIONS } from "@/components/library/filter-definitions";
-import FilterChip from "@/components/library/FilterChip";
+import { FILTER_DEFINITIONS } from "@/components/library/list/filter-definitions";
+import FilterChip from "@/components/library/list/FilterChip";
 import Chip from "@/components/ui/Chip";
 import { toggleValue } from "@/lib/arrays";
 import { formatInteger } from "@/lib/format";

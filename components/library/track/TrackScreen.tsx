@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import LibraryGate from "@/components/library/LibraryGate";
 import { returnToLibrary } from "@/components/library/navigation";
-import TrackDetail from "@/components/library/TrackDetail";
+import TrackDetail from "@/components/library/track/TrackDetail";
 import { useTrack } from "@/components/library/use-track";
 import Button from "@/components/ui/Button";
 import { navigateBack } from "@/components/ui/navigate-back";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import AssignQueue from "@/components/library/AssignQueue";
+import AssignQueue from "@/components/library/assign/AssignQueue";
 import LibraryGate from "@/components/library/LibraryGate";
 import LockGuard from "@/components/lock/LockGuard";
 import Screen from "@/components/ui/Screen";

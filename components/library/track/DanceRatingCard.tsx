@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useEdit } from "@/components/hooks/use-edit";
-import AssignDanceSheet from "@/components/library/AssignDanceSheet";
+import AssignDanceSheet from "@/components/library/edit-sheets/AssignDanceSheet";
 import Banner from "@/components/ui/Banner";
 import PressableRow from "@/components/ui/PressableRow";
 import RatingRow from "@/components/ui/RatingRow";

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
 import LibraryGate from "@/components/library/LibraryGate";
-import PlaylistMenu from "@/components/library/PlaylistMenu";
-import PlaylistTracks from "@/components/library/PlaylistTracks";
+import PlaylistMenu from "@/components/library/playlists/PlaylistMenu";
+import PlaylistTracks from "@/components/library/playlists/PlaylistTracks";
 import TrackPicker from "@/components/library/TrackPicker";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";

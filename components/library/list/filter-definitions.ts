@@ -1,6 +1,6 @@
 import { atom, type Atom } from "jotai";
 
-import type { FilterOption } from "@/components/library/FilterOptionList";
+import type { FilterOption } from "@/components/library/list/FilterOptionList";
 import { DANCE_IDS, formatDanceName } from "@/lib/dances/catalog";
 import {
   albumsAtom,

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AnalysisStatus from "@/components/library/AnalysisStatus";
-import AssignBanner from "@/components/library/AssignBanner";
+import AnalysisStatus from "@/components/library/list/AnalysisStatus";
+import AssignBanner from "@/components/library/assign/AssignBanner";
 import CardList from "@/components/library/CardList";
-import FilterBar from "@/components/library/FilterBar";
-import ListToolbar from "@/components/library/ListToolbar";
+import FilterBar from "@/components/library/list/FilterBar";
+import ListToolbar from "@/components/library/list/ListToolbar";
 import Button from "@/components/ui/Button";
 import SearchField from "@/components/ui/SearchField";
 import StateCard from "@/components/ui/StateCard";
