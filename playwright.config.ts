@@ -22,7 +22,13 @@ export default defineConfig({
     { name: "e2e", testDir: "test/e2e" },
     // It measures real time, which a stall of the machine can spoil once.
     { name: "audio", testDir: "test/audio", retries: 2 },
-    { name: "screenshots", testDir: "test/screenshots", fullyParallel: true },
+    {
+      name: "screenshots",
+      testDir: "test/screenshots",
+      fullyParallel: true,
+      // No transition has to end before a capture.
+      use: { contextOptions: { reducedMotion: "reduce" } },
+    },
   ],
   webServer: runningPreviewUrl
     ? undefined
