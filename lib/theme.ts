@@ -151,6 +151,7 @@ export const RADIUS = {
 } as const;
 
 export const TOUCH_TARGET_SIZE = 48;
+export const HEADER_HEIGHT = 64;
 export const MAX_CONTENT_WIDTH = 640;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const DISABLED_OPACITY = 0.4;

@@ -10,6 +10,7 @@ import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
 import { messageAtom } from "@/lib/messages";
 import {
+  HEADER_HEIGHT,
   MAX_CONTENT_WIDTH,
   RADIUS,
   SPACING,
@@ -19,7 +20,7 @@ import {
 
 const VISIBLE_DURATIONS_MS = { info: 4000, error: 10_000 };
 
-/** Shows `messageAtom` at the top, where no sheet, keyboard or footer is. */
+/** Shows `messageAtom` below the header, clear of the keyboard and of footers. */
 export default function MessageBar(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -42,7 +43,12 @@ export default function MessageBar(): ReactNode {
   }
   const isError = message.tone === "error";
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
+    <View
+      style={[
+        styles.container,
+        { top: insets.top + HEADER_HEIGHT + SPACING.sm },
+      ]}
+    >
       <Animated.View entering={FadeIn.duration(TRANSITION_DURATION_MS)}>
         <Touchable
           accessibilityHint="Dismisses this message"

@@ -6,7 +6,7 @@ import AppText from "@/components/ui/AppText";
 import IconButton from "@/components/ui/IconButton";
 import Logo from "@/components/ui/Logo";
 import { navigateBack } from "@/components/ui/navigate-back";
-import { SPACING } from "@/lib/theme";
+import { HEADER_HEIGHT, SPACING } from "@/lib/theme";
 
 type ScreenHeaderProps = {
   title: string;
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 64,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
     paddingVertical: SPACING.xs,
