@@ -1,19 +1,24 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
 
 import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+
+type ScreenContentProps = Pick<
+  ScrollViewProps,
+  "children" | "onLayout" | "onScroll" | "scrollEventThrottle"
+> & { ref?: Ref<ScrollView> };
 
 /** The scrolling column of cards below a header. */
 export default function ScreenContent({
   children,
-}: {
-  children: ReactNode;
-}): ReactNode {
+  ...scrollProps
+}: ScreenContentProps): ReactNode {
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      {...scrollProps}
     >
       {children}
     </ScrollView>

@@ -1,11 +1,6 @@
 import { useAtom, useAtomValue } from "jotai";
 import { useRef, type ReactNode } from "react";
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from "react-native";
+import { type ScrollView, View, type LayoutChangeEvent } from "react-native";
 
 import { useAppContext } from "@/components/hooks/use-app-context";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
@@ -13,6 +8,7 @@ import LibraryNotice from "@/components/rounds/home/LibraryNotice";
 import TemplateActions from "@/components/rounds/home/TemplateActions";
 import TemplateCard from "@/components/rounds/home/TemplateCard";
 import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
+import ScreenContent from "@/components/ui/ScreenContent";
 import { dancesWithoutMusicAtom } from "@/lib/rounds/music-availability";
 import {
   detailTemplateAtom,
@@ -20,7 +16,7 @@ import {
   sortedTemplatesAtom,
 } from "@/lib/rounds/template-list";
 import { formatLastUsed } from "@/lib/rounds/template-summary";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { SPACING } from "@/lib/theme";
 
 export default function TemplateList({
   commands,
@@ -48,7 +44,7 @@ export default function TemplateList({
   }
 
   return (
-    <ScrollView
+    <ScreenContent
       ref={scrollViewRef}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
@@ -57,7 +53,6 @@ export default function TemplateList({
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
       }}
-      contentContainerStyle={styles.content}
     >
       {templates.map((template) => (
         <View
@@ -91,16 +86,6 @@ export default function TemplateList({
         </View>
       ))}
       <LibraryNotice />
-    </ScrollView>
+    </ScreenContent>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
-    gap: SPACING.md,
-    padding: SPACING.md,
-  },
-});
