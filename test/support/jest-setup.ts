@@ -5,19 +5,19 @@ jest.mock("react-native-worklets", () =>
   require("react-native-worklets/lib/module/mock"),
 );
 
-jest.mock("react-native-reanimated/mock", () => ({
-  ...jest.requireActual("react-native-reanimated/mock"),
-  makeMutable: (value) => ({
-    value,
-    get: () => value,
-    set: () => undefined,
-    modify: () => undefined,
-  }),
-  useReducedMotion: () => false,
-}));
 jest.mock("react-native-reanimated", () =>
   require("react-native-reanimated/mock"),
 );
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+
+// The draggable list uses this deprecated export, whose getter prints a warning.
+Object.defineProperty(require("react-native"), "InteractionManager", {
+  value: { runAfterInteractions: (task) => setImmediate(task) },
+});
 
 // Jest has no layout, so a list would measure no room for rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

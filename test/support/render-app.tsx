@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { renderRouter } from "expo-router/testing-library";
+import { getMockContext, renderRouter } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
 import {
@@ -14,6 +14,13 @@ import {
   createTestContext,
   type StoredData,
 } from "@/test/support/test-context";
+
+const ROUTES_DIRECTORY = "./app";
+
+// With a cold cache, Babel needs a minute or more for the routes. At import, no
+// test's timeout counts that time.
+const routes = getMockContext(ROUTES_DIRECTORY);
+routes.keys().forEach(routes);
 
 export const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
@@ -39,7 +46,7 @@ export async function renderApp({
   }
   await resizeWindow(window);
   const launchApp = createAppLauncher(async () => services);
-  renderRouter("./app", {
+  renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => (
       <AppLauncherContext value={launchApp}>{children}</AppLauncherContext>
