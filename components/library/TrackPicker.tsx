@@ -1,14 +1,14 @@
 import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import CardList from "@/components/library/CardList";
 import LibraryGate from "@/components/library/LibraryGate";
-import ListSheetFooter from "@/components/library/ListSheetFooter";
 import SelectAllButton from "@/components/library/SelectAllButton";
 import TrackRow from "@/components/library/TrackRow";
 import { useTrackQuery } from "@/components/library/use-track-query";
 import { useTrackSelection } from "@/components/library/use-track-selection";
 import Button from "@/components/ui/Button";
+import CardList from "@/components/ui/CardList";
+import ListSheetFooter from "@/components/ui/ListSheetFooter";
 import SearchField from "@/components/ui/SearchField";
 import Sheet from "@/components/ui/Sheet";
 import StateCard from "@/components/ui/StateCard";

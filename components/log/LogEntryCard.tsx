@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import DateTile from "@/components/log/DateTile";
-import Statistics from "@/components/log/Statistics";
 import StatusLabel from "@/components/log/StatusLabel";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import IconButton from "@/components/ui/IconButton";
+import Statistics from "@/components/ui/Statistics";
 import { formatDuration, formatInteger } from "@/lib/format";
 import type { LogEntry } from "@/lib/log/log-entry";
 import { formatFullDate, formatTimeOfDay } from "@/lib/log/log-labels";

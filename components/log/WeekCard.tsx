@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Statistics from "@/components/log/Statistics";
 import WeekChart from "@/components/log/WeekChart";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
+import Statistics from "@/components/ui/Statistics";
 import { formatInteger } from "@/lib/format";
 import type { WeekTotals } from "@/lib/log/log-weeks";
 import { SPACING } from "@/lib/theme";

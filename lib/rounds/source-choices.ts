@@ -5,7 +5,6 @@ import {
   sortedPlaylistsAtom,
 } from "@/lib/library/facets";
 import { playlistsAtom, type Playlist } from "@/lib/library/playlist-store";
-import { foldText } from "@/lib/library/search-text";
 import { createNameKey } from "@/lib/text";
 
 export const SOURCE_KINDS = ["playlists", "albums", "genres"] as const;
@@ -18,7 +17,7 @@ export const SOURCE_TITLES: Record<SourceKind, string> = {
   genres: "Genres",
 };
 
-type Source = {
+export type SourceChoice = {
   /** `createSourceId` of `value`. */
   id: string;
   /** What a template stores: a playlist's id, or an album's or genre's name. */
@@ -27,8 +26,6 @@ type Source = {
   /** `null` for a selected source that the library no longer has. */
   trackCount: number | null;
 };
-
-export type SourceChoice = Source & { foldedName: string };
 
 /** Returns the same id for all spellings of one source. */
 export function createSourceId(kind: SourceKind, value: string): string {
@@ -55,20 +52,19 @@ export function listSourceChoices(
   const librarySources = new Map(
     listLibrarySources(store, kind).map((source) => [source.id, source]),
   );
-  const selectedSources = selectedValues.map((value): [string, Source] => {
-    const id = createSourceId(kind, value);
-    const name = getSourceName(kind, value, store.get(playlistsAtom));
-    return [id, { id, value, name, trackCount: null }];
-  });
+  const selectedSources = selectedValues.map(
+    (value): [string, SourceChoice] => {
+      const id = createSourceId(kind, value);
+      const name = getSourceName(kind, value, store.get(playlistsAtom));
+      return [id, { id, value, name, trackCount: null }];
+    },
+  );
   // A repeated key keeps its first position and takes its last value.
   const sources = new Map([...selectedSources, ...librarySources]);
-  return Array.from(sources.values(), (source) => ({
-    ...source,
-    foldedName: foldText(source.name),
-  }));
+  return Array.from(sources.values());
 }
 
-function listLibrarySources(store: AppStore, kind: SourceKind): Source[] {
+function listLibrarySources(store: AppStore, kind: SourceKind): SourceChoice[] {
   if (kind === "playlists") {
     return store.get(sortedPlaylistsAtom).map(({ id, name, trackIds }) => ({
       id,

@@ -3,9 +3,11 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { FilterDefinition } from "@/components/library/list/filter-definitions";
-import FilterOptionList from "@/components/library/list/FilterOptionList";
+import TrackGroupChecklist from "@/components/library/TrackGroupChecklist";
 import Chip from "@/components/ui/Chip";
 import Sheet from "@/components/ui/Sheet";
+import { toggleValue } from "@/lib/arrays";
+import { formatCount } from "@/lib/format";
 
 type FilterChipProps = {
   definition: FilterDefinition;
@@ -16,22 +18,23 @@ type FilterChipProps = {
 
 /** Shows a filter's choice, and opens its options. */
 export default function FilterChip({
-  definition: { label, emptyMessage, optionsAtom },
-  ...listProps
+  definition: { label, pluralName, emptyMessage, groupsAtom },
+  selectedIds,
+  matchCount,
+  onChange,
 }: FilterChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const options = useAtomValue(optionsAtom);
-  const { selectedIds } = listProps;
-  const onlyOption =
+  const groups = useAtomValue(groupsAtom);
+  const onlyGroup =
     selectedIds.length === 1
-      ? options.find(({ id }) => id === selectedIds[0])
+      ? groups.find(({ id }) => id === selectedIds[0])
       : undefined;
   const countSuffix = selectedIds.length > 0 ? ` (${selectedIds.length})` : "";
 
   return (
     <>
       <Chip
-        label={onlyOption?.name ?? label + countSuffix}
+        label={onlyGroup?.name ?? label + countSuffix}
         trailingIcon="menu-down"
         isSelected={selectedIds.length > 0}
         onPress={() => setIsOpen(true)}
@@ -39,11 +42,15 @@ export default function FilterChip({
       />
       {isOpen && (
         <Sheet title={label} layout="list" onClose={() => setIsOpen(false)}>
-          <FilterOptionList
-            {...listProps}
-            options={options}
+          <TrackGroupChecklist
+            pluralName={pluralName}
+            groups={groups}
+            selectedIds={selectedIds}
             emptyMessage={emptyMessage}
-            onClose={() => setIsOpen(false)}
+            doneLabel={`Show ${formatCount(matchCount, "track")}`}
+            onToggle={({ id }) => onChange(toggleValue(selectedIds, id))}
+            onClear={() => onChange([])}
+            onDone={() => setIsOpen(false)}
           />
         </Sheet>
       )}

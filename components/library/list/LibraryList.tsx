@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AnalysisStatus from "@/components/library/list/AnalysisStatus";
 import AssignBanner from "@/components/library/assign/AssignBanner";
-import CardList from "@/components/library/CardList";
+import AnalysisStatus from "@/components/library/list/AnalysisStatus";
 import FilterBar from "@/components/library/list/FilterBar";
 import ListToolbar from "@/components/library/list/ListToolbar";
 import Button from "@/components/ui/Button";
+import CardList from "@/components/ui/CardList";
 import SearchField from "@/components/ui/SearchField";
 import StateCard from "@/components/ui/StateCard";
 import { formatCount } from "@/lib/format";

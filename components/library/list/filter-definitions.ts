@@ -1,6 +1,6 @@
 import { atom, type Atom } from "jotai";
 
-import type { FilterOption } from "@/components/library/list/FilterOptionList";
+import type { TrackGroup } from "@/components/library/TrackGroupChecklist";
 import { DANCE_IDS, formatDanceName } from "@/lib/dances/catalog";
 import {
   albumsAtom,
@@ -14,16 +14,18 @@ import { trackCountsAtom } from "@/lib/library/track-status";
 export type FilterDefinition = {
   field: Exclude<keyof TrackFilters, "statuses">;
   label: string;
+  pluralName: string;
   emptyMessage: string;
-  optionsAtom: Atom<readonly FilterOption[]>;
+  groupsAtom: Atom<readonly TrackGroup[]>;
 };
 
 export const FILTER_DEFINITIONS: readonly FilterDefinition[] = [
   {
     field: "danceIds",
     label: "Dance",
+    pluralName: "dances",
     emptyMessage: "None of your tracks has a dance yet.",
-    optionsAtom: atom((get) =>
+    groupsAtom: atom((get) =>
       DANCE_IDS.map((id) => ({
         id,
         danceId: id,
@@ -35,8 +37,9 @@ export const FILTER_DEFINITIONS: readonly FilterDefinition[] = [
   {
     field: "playlistIds",
     label: "Playlist",
+    pluralName: "playlists",
     emptyMessage: "Create a playlist with the button next to Import.",
-    optionsAtom: atom((get) =>
+    groupsAtom: atom((get) =>
       get(sortedPlaylistsAtom).map(({ id, name, trackIds }) => ({
         id,
         name,
@@ -47,17 +50,19 @@ export const FILTER_DEFINITIONS: readonly FilterDefinition[] = [
   {
     field: "albumKeys",
     label: "Album",
+    pluralName: "albums",
     emptyMessage: "None of your files names an album in its tags.",
-    optionsAtom: atom((get) => get(albumsAtom).map(createFacetOption)),
+    groupsAtom: atom((get) => get(albumsAtom).map(createFacetGroup)),
   },
   {
     field: "genreKeys",
     label: "Genre",
+    pluralName: "genres",
     emptyMessage: "None of your files names a genre in its tags.",
-    optionsAtom: atom((get) => get(genresAtom).map(createFacetOption)),
+    groupsAtom: atom((get) => get(genresAtom).map(createFacetGroup)),
   },
 ];
 
-function createFacetOption({ key, name, trackCount }: Facet): FilterOption {
+function createFacetGroup({ key, name, trackCount }: Facet): TrackGroup {
   return { id: key, name, trackCount };
 }

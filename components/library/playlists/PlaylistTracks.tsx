@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
-import CardList from "@/components/library/CardList";
 import { openTrack } from "@/components/library/navigation";
 import TrackRow from "@/components/library/TrackRow";
 import { useTrackQuery } from "@/components/library/use-track-query";
+import CardList from "@/components/ui/CardList";
 import IconButton from "@/components/ui/IconButton";
 import SectionLabel from "@/components/ui/SectionLabel";
 import { formatApproximateDuration, formatCount } from "@/lib/format";
