@@ -25,9 +25,9 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
     names: `waltz, walz, slow waltz, slow walz, english waltz, waltz slow,
       walzer, langsamer walzer, langsame walzer, langs walzer, lang walzer, l walzer,
       valse, valse lente, valse anglaise, valzer, valzer lento, valzer inglese,
-      vals, vals lento, vals inglés, wals, engelse wals, langzame wals,
-      pomalý valčík, anglický valčík, walc, walc angielski, walc wolny, wolny walc,
-      вальс, медленный вальс, английский вальс,
+      vals, vals lento, vals inglés, wals, walsen, engelse wals, langzame wals,
+      pomalý valčík, anglický valčík, walc, walce, walc angielski, walc wolny, wolny walc,
+      вальс, вальсы, медленный вальс, английский вальс,
       华尔兹, 華爾茲, 华尔滋, 華爾滋, 慢华尔兹, 慢華爾茲, 慢三, 慢三步, ワルツ, スローワルツ`,
     codes: "SW, LW, EW",
   },
@@ -36,10 +36,11 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
     codes: "TG, TA",
   },
   VW: {
-    names: `viennese waltz, viennese walz, vienese waltz, vienna waltz, vien waltz,
+    names: `viennese waltz, viennese walz, vienese waltz, vienna waltz, vien waltz, fast waltz,
       v waltz, waltz viennese, wiener walzer, wiener waltz, wien walzer, wr walzer, w walzer,
       valse viennoise, valse rapide, valzer viennese, vals vienés, weense wals,
-      valčík, vídeňský valčík, walc wiedeński, венский вальс, вен вальс, в вальс,
+      weense walsen, valčík, valčíky, vídeňský valčík, walc wiedeński, walce wiedeńskie,
+      венский вальс, венские вальсы, вен вальс, в вальс,
       维也纳华尔兹, 維也納華爾茲, 维也纳华尔滋, 維也納華爾滋, 快三, 快三步,
       ウィンナワルツ, ウインナワルツ, ウィンナーワルツ, ウインナーワルツ,
       ヴェニーズワルツ, ベニーズワルツ, ヴィエニーズワルツ, ヴィニーズワルツ`,
@@ -55,13 +56,13 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
     codes: "SF",
   },
   Q: {
-    names: `quick step, quik step, квик степ, куик степ, быстрый фокстрот,
+    names: `quick step, quik step, quick fox, квик степ, куик степ, быстрый фокстрот,
       快步, クイックステップ`,
     shortForms: "quick, クイック",
     codes: "QS, QU",
   },
   S: {
-    names: "samba, самба, 桑巴, 森巴, サンバ",
+    names: "samba, samby, самба, самбы, 桑巴, 森巴, サンバ",
     codes: "SB, SA",
   },
   CC: {
@@ -71,7 +72,8 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
     codes: "CC, CH, CCC",
   },
   R: {
-    names: "rumba, rhumba, rumba bolero, румба, 伦巴, 倫巴, ルンバ",
+    names:
+      "rumba, rhumba, rumba bolero, rumby, румба, румбы, 伦巴, 倫巴, ルンバ",
     codes: "RB, RU",
   },
   PD: {
@@ -100,7 +102,9 @@ export const DANCE_ALIASES: Record<AliasTarget, Aliases> = {
       two step, 2 step, night club two step, line dance, milonga, argentine tango,
       argentinian tango, tango argentine, tango argentino, tango argentin,
       argentinischer tango, argentijnse tango, argentinské tango, tango argentyńskie,
-      tango vals, сальса, меренге, бачата, хастл, полька, аргентинское танго,
+      tango vals, country waltz, valse musette, gafieira, samba de gafieira,
+      rumba flamenca, rumba catalana, rumba cubana,
+      сальса, меренге, бачата, хастл, полька, аргентинское танго,
       莎莎, 萨尔萨, 吉特巴, 阿根廷探戈, サルサ, メレンゲ, バチャータ, ジルバ, アルゼンチンタンゴ`,
     shortForms: "west coast, lindy, argentine, argentino, rock n roll",
     codes: "WCS",
@@ -118,10 +122,11 @@ export const STYLE_ALIASES = {
 };
 
 export const TEMPO_UNIT_ALIASES = `bpm, mpm, tpm, tm, t m, t min, bars, takte, takt,
-  тактов, такта, уд мин`;
+  mesures, battute, compases, maten, taktů, taktów, тактов, такта, уд мин, 小节, 小節`;
 
 /** The number before one of these is no tempo. */
-export const OTHER_UNIT_ALIASES = "kbps, kbit, kb, sec, sek, seconds";
+export const OTHER_UNIT_ALIASES = `kbps, kbit, kb, k, khz, hz, bit, fps, %,
+  s, sec, sek, seconds, min, minutes`;
 
 /** Words that may accompany a dance in a marker: "(Rumba Version)". */
 export const FILLER_WORDS = `remix, rmx, mix, version, edit, cut, instrumental, vocal,

@@ -17,6 +17,7 @@ describe("names", () => {
     ["Harbor Lights (29).mp3", 87],
     ["Harbor Lights 88bpm.mp3", 88],
     ["Harbor Lights 176 BPM.mp3", 88],
+    ["Harbor Lights (29 taktů).mp3", 87],
     ["Practice 22 MPM.mp3", 66],
   ])("reads %s as %d BPM", (sourcePath, expectedBpm) => {
     expect(deriveTempo(describeTrack(sourcePath), WALTZ)).toBe(expectedBpm);
@@ -30,18 +31,23 @@ describe("names", () => {
     "Harbor Lights (1-30 cut).mp3",
     "Harbor Lights ('88 Remix).mp3",
     "Harbor Lights - Waltz 96 kbps.mp3",
+    "Harbor Lights (Waltz 24bit 96kHz).mp3",
+    "Harbor Lights (Waltz 90s).mp3",
+    "Harbor Lights (Waltz 100%).mp3",
+    "Waltz '88.mp3",
+    "Waltz 30 min.mp3",
     "Waltz 29/Harbor Lights (1999).mp3",
   ])("finds no tempo in %s", (sourcePath) => {
     expect(deriveTempo(describeTrack(sourcePath), WALTZ)).toBeNull();
   });
 
-  it("reads the title", () => {
-    const track = {
-      ...describeTrack("01.mp3"),
-      title: "Harbor Lights (SW 30)",
-    };
-    expect(deriveTempo(track, WALTZ)).toBe(90);
-  });
+  it.each(["Harbor Lights (SW 30)", "Harbor Lights 30 T/M"])(
+    "reads the title %s",
+    (title) => {
+      const track = { ...describeTrack("01.mp3"), title };
+      expect(deriveTempo(track, WALTZ)).toBe(90);
+    },
+  );
 
   it("prefers the name to the tag", () => {
     expect(deriveTempo(describeTrack("A (SW 30).mp3", 84), WALTZ)).toBe(90);

@@ -33,6 +33,7 @@ export type Mention = DanceTerm & {
 };
 
 const DANCES = Object.values(DEFAULT_DANCES);
+const VOWEL_PATTERN = /[aeiou]/;
 
 /** Returns the dances with `code`, the International one first. */
 export function getFamilyDances(code: DanceCode): Dance[] {
@@ -107,6 +108,18 @@ function countDances(terms: Term[]): number {
   ).size;
 }
 
+/** A code with a vowel is also a word or a syllable: "Ta Ta Ta", "(RU Version)". */
+export function isAmbiguousCode({ form, key }: DanceTerm): boolean {
+  return form === "code" && VOWEL_PATTERN.test(key);
+}
+
+function isOnlyWord(terms: Term[]): boolean {
+  return (
+    terms.filter(({ kind }) => kind === "dance" || kind === "filler").length ===
+    1
+  );
+}
+
 export function findMentions(fields: Field[]): Mention[] {
   const mentions: Mention[] = [];
   const wordCount = fields
@@ -127,7 +140,8 @@ export function findMentions(fields: Field[]): Mention[] {
           ...term,
           target,
           hasTempo: suitsDance(tempo, target),
-          fillsField,
+          fillsField:
+            fillsField && (!isAmbiguousCode(term) || isOnlyWord(terms)),
           isAtStart: precedingWordCount === 0,
           isAtEnd: precedingWordCount === wordCount,
           style: findStyleBeside(fields, fieldIndex, termIndex, target),

@@ -67,6 +67,8 @@ describe("languages", () => {
     ["ｻﾝﾊﾞ", "latin-samba"],
     ["Waltz (Viennese)", "standard-viennese-waltz"],
     ["My Rumbas", "latin-rumba"],
+    ["Венские вальсы", "standard-viennese-waltz"],
+    ["Rumby", "latin-rumba"],
     ["03 Paso", "latin-paso-doble"],
   ])("reads the directory %s", (directory, danceId) => {
     expect(recognizeId(`${directory}/01.mp3`)).toBe(danceId);
@@ -135,6 +137,9 @@ describe("bare words", () => {
     "Kings of Swing.mp3",
     "Road to El Paso.mp3",
     "Ta Chanson.mp3",
+    "Trio Azul - Ta Ta Ta.mp3",
+    "Parade (RU Version).mp3",
+    "Parade (Samba de Gafieira).mp3",
     "Sambalero.mp3",
     "From Tango to Samba.mp3",
   ])("finds no dance in %s", (sourcePath) => {
@@ -172,6 +177,12 @@ describe("styles", () => {
     ["Rhythm/Samba/01.mp3", "latin-samba"],
   ])("reads %s as %s", (sourcePath, danceId) => {
     expect(recognizeId(sourcePath)).toBe(danceId);
+  });
+
+  it("prefers an American directory to the genre Latin", () => {
+    expect(recognizeId("Rhythm/Cha Cha/01.mp3", { genre: "Latin" })).toBe(
+      "rhythm-cha-cha",
+    );
   });
 
   it.each([

@@ -5,14 +5,15 @@ import {
   type ParsedText,
   type TrackDescription,
 } from "@/lib/dances/recognition/evidence";
-import type { Mention } from "@/lib/dances/recognition/mentions";
+import {
+  isAmbiguousCode,
+  type Mention,
+} from "@/lib/dances/recognition/mentions";
 import { selectDanceId } from "@/lib/dances/recognition/select-style";
 import { isDescriptive } from "@/lib/dances/recognition/terms";
 import type { Track } from "@/lib/library/track";
 
 export type RecognizedDance = Pick<Track, "danceId" | "needsDanceReview">;
-
-const VOWEL_PATTERN = /[aeiou]/;
 
 /** Returns the dance that all of `mentions` name, or `null` if they differ. */
 function findSoleTarget(mentions: Mention[]): AliasTarget | null {
@@ -52,16 +53,10 @@ function findMarkedTarget({ fileName, title }: Evidence): AliasTarget | null {
 }
 
 /** A code without a vowel cannot be an ordinary word: "QS Little Talks". */
-function isDanceWord({
-  form,
-  key,
-  fillsField,
-  hasTempo,
-  isAtStart,
-  isAtEnd,
-}: Mention): boolean {
+function isDanceWord(mention: Mention): boolean {
+  const { form, fillsField, hasTempo, isAtStart, isAtEnd } = mention;
   const isEvidentCode =
-    form === "code" && (isAtStart || isAtEnd) && !VOWEL_PATTERN.test(key);
+    form === "code" && (isAtStart || isAtEnd) && !isAmbiguousCode(mention);
   return form === "name" || fillsField || hasTempo || isEvidentCode;
 }
 

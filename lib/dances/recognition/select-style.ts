@@ -22,15 +22,15 @@ const ANY_RUMBA: TempoTarget = { beatsPerBar: 4, targetBpm: 116 };
 function hasAmericanStyleWord(evidence: Evidence, code: DanceCode): boolean {
   const { fileName, title, genre, directories, album } = evidence;
   const labels = [genre, ...directories];
-  const style = [
-    ...[fileName, title, ...labels, album]
-      .flatMap(({ mentions }) => mentions)
-      .map((mention) => (mention.target === code ? mention.style : null)),
-    ...labels.map(({ fields }) =>
-      findFieldStyle(fields.flatMap(({ terms }) => terms)),
-    ),
-  ].find((word) => word !== null);
-  return style !== undefined && style !== "international";
+  const adjacentStyle = [fileName, title, ...labels, album]
+    .flatMap(({ mentions }) => mentions)
+    .find(({ target, style }) => target === code && style !== null)?.style;
+  const styles = adjacentStyle
+    ? [adjacentStyle]
+    : labels.map(({ fields }) =>
+        findFieldStyle(fields.flatMap(({ terms }) => terms)),
+      );
+  return styles.some((style) => style !== null && style !== "international");
 }
 
 function findStatedRumbaBpm({

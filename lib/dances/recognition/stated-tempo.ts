@@ -31,7 +31,7 @@ function findNearTarget(
 }
 
 /** Reads `value` as beats, bars, half or double, whichever fits `target`. */
-export function interpretTempoTag(
+function interpretTempoTag(
   value: number,
   target: TempoTarget,
 ): number | null {

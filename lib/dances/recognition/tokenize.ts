@@ -4,14 +4,15 @@ const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const OPENING_BRACKET_PATTERN = /[([{\u3008\u300a\u300c\u300e\u3010]/g;
 
 // Brackets and punctuation end a field. A hyphen does so only beside a space or
-// in Chinese and Japanese, so that "Cha-Cha" stays whole. A decimal comma does not.
+// in Chinese and Japanese, so that "Cha-Cha" stays whole. A decimal comma does
+// not, nor does the slash of a unit such as "T/M".
 const FIELD_DELIMITER_PATTERN =
-  /[)\]}/\\|:;~\u2013\u2014\u3001\u3008-\u3011]|,(?!\d)|[ _.]-|-(?=[ _.\u3041-\u9fff])| _ /;
+  /[)\]}\\|:;~\u2013\u2014\u3001\u3008-\u3011]|\/(?!m(?:in)?\b)|,(?!\d)|[ _.]-|-(?=[ _.\u3041-\u9fff])| _ /;
 
-// A number, a word of an alphabetic script, or one Chinese or Japanese
-// character, since those scripts put no spaces between words.
+// A year such as '98, a number, a word of an alphabetic script, a percent sign, or
+// one Chinese or Japanese character, since those scripts put no spaces between words.
 const TOKEN_PATTERN =
-  /\d+(?:[.,]\d{1,2}(?!\d))?|[a-z\u00df-\u1fff]+|[\u3041-\u30fa\u30fc-\u9fff]/g;
+  /['\u2019]\d\d\b|\d+(?:[.,]\d{1,2}(?!\d))?|[a-z\u00df-\u1fff]+|[%\u3041-\u30fa\u30fc-\u9fff]/g;
 
 export type TokenField = { tokens: string[]; isBracketed: boolean };
 
