@@ -175,6 +175,19 @@ it("gives the same data after an import of the same files and then a restore", (
     await expectSameStoredData(newDevice, oldDevice);
   }));
 
+it("gives the same data in either order when the new names state a dance", () =>
+  checkProperty(async ({ files, backupText, newDevice }) => {
+    const otherDevice = await createTestContext();
+    const getName = () => "Renamed (Jive 43).mp3";
+
+    await restoreFromText(newDevice, backupText);
+    await importFiles(newDevice, files, getName);
+    await importFiles(otherDevice, files, getName);
+    await restoreFromText(otherDevice, backupText);
+
+    await expectSameStoredData(newDevice, otherDevice);
+  }));
+
 it("links each restored track to a file with its content", () =>
   checkProperty(async ({ files, backupText, newDevice }) => {
     await restoreFromText(newDevice, backupText);

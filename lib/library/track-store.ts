@@ -99,13 +99,16 @@ export async function writeTracks(
   tracks: readonly Track[],
 ): Promise<void> {
   await upsertRows(orm, tracksTable, tracks);
-  onCommit(() => {
-    const tracksById = new Map(store.get(tracksByIdAtom));
-    for (const track of tracks) {
-      tracksById.set(track.id, track);
-    }
-    store.set(tracksByIdAtom, tracksById);
-  });
+  onCommit(() => publishTracks(store, tracks));
+}
+
+/** `tracks` must be committed to the database. */
+export function publishTracks(store: AppStore, tracks: readonly Track[]): void {
+  const tracksById = new Map(store.get(tracksByIdAtom));
+  for (const track of tracks) {
+    tracksById.set(track.id, track);
+  }
+  store.set(tracksByIdAtom, tracksById);
 }
 
 /**

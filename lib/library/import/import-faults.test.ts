@@ -4,7 +4,7 @@ import { STORAGE_FULL_MESSAGE } from "@/lib/errors";
 import { importAudioFiles } from "@/lib/library/import/import-audio-files";
 import { STORAGE_RESERVE_BYTES } from "@/lib/library/import/stage-file";
 import { createTagReader } from "@/lib/library/import/tag-reader";
-import { tracksAtom } from "@/lib/library/track-store";
+import { tracksAtom, tracksByIdAtom } from "@/lib/library/track-store";
 import { readAudioFixture } from "@/test/support/audio-fixtures";
 import { buildTrack } from "@/test/support/builders";
 import { createAudioFiles } from "@/test/support/import-sources";
@@ -82,7 +82,7 @@ const STEPS = [
 describe.each(STEPS)("while %s", (_step, getTarget, methodName, callNumber) => {
   const savedTrack = buildTrack({ rating: 5 });
 
-  /** Halts an import at the step for good, then launches again. */
+  /** Suspends an import at the step permanently, then launches again. */
   async function killImport() {
     const context = await createTestContext({ tracks: [savedTrack] });
     await new Promise<void>((resolve) => {
@@ -107,7 +107,7 @@ describe.each(STEPS)("while %s", (_step, getTarget, methodName, callNumber) => {
     expectNoOrphan(await killImport());
   });
 
-  it("a kill is healed by importing again", async () => {
+  it("a kill is repaired by importing again", async () => {
     const context = await killImport();
 
     await importFiles(context);
@@ -115,7 +115,7 @@ describe.each(STEPS)("while %s", (_step, getTarget, methodName, callNumber) => {
     expectAllPlayable(context, FILE_COUNT + 1);
   });
 
-  it("a full disk is reported, and healed by importing again", async () => {
+  it("a full disk is reported, and repaired by importing again", async () => {
     const context = await createTestContext();
     replaceCall(getTarget(context), methodName, callNumber, failWithFullDisk);
 
@@ -125,6 +125,18 @@ describe.each(STEPS)("while %s", (_step, getTarget, methodName, callNumber) => {
     await importFiles(context);
 
     expectAllPlayable(context, FILE_COUNT);
+  });
+
+  it("a full disk leaves the same tracks in memory and in the database", async () => {
+    const context = await createTestContext();
+    replaceCall(getTarget(context), methodName, callNumber, failWithFullDisk);
+
+    await importFiles(context);
+
+    const relaunchedContext = await relaunchContext(context);
+    expect(context.store.get(tracksByIdAtom)).toEqual(
+      relaunchedContext.store.get(tracksByIdAtom),
+    );
   });
 });
 

@@ -1,26 +1,35 @@
 import type { AppContext, AppStore } from "@/lib/app-context";
+import { mergeTrack } from "@/lib/backup/merge-track";
 import { upsertRows } from "@/lib/database/bulk";
 import { tracksTable } from "@/lib/database/schema";
 import { getInitialAnalysisStatus } from "@/lib/library/import/create-track";
 import type { StagedFile } from "@/lib/library/import/stage-file";
 import type { Track } from "@/lib/library/track";
-import { tracksByIdAtom, writeTracks } from "@/lib/library/track-store";
+import {
+  publishTracks,
+  tracksByIdAtom,
+  writeTracks,
+} from "@/lib/library/track-store";
 
-/** Starts from the latest version, since a relinked track may have new edits. */
+/**
+ * Merges a relinked track like a restore does, so that its edits stay and the
+ * order of an import and a restore does not matter.
+ */
 function linkTrack(
   store: AppStore,
   { track, targetPath }: StagedFile,
   isMissing: boolean,
 ): Track {
-  const latestTrack = store.get(tracksByIdAtom).get(track.id) ?? track;
+  const storedTrack = store.get(tracksByIdAtom).get(track.id);
+  const mergedTrack = storedTrack ? mergeTrack(track, storedTrack) : track;
   return {
-    ...latestTrack,
+    ...mergedTrack,
     fileUri: targetPath,
     isMissing,
     analysisStatus:
-      latestTrack.analysisStatus === "done"
+      mergedTrack.analysisStatus === "done"
         ? "done"
-        : getInitialAnalysisStatus(latestTrack.durationSec),
+        : getInitialAnalysisStatus(mergedTrack.durationSec),
   };
 }
 
@@ -35,10 +44,12 @@ export async function saveBatch(
 ): Promise<void> {
   const linkTracks = (isMissing: boolean): Track[] =>
     stagedFiles.map((stagedFile) => linkTrack(store, stagedFile, isMissing));
+  let hasStoredRows = false;
   try {
     await database.runTransaction(({ orm }) =>
       upsertRows(orm, tracksTable, linkTracks(true)),
     );
+    hasStoredRows = true;
     for (const { temporaryPath, targetPath } of stagedFiles) {
       await services.fileStore.moveFile(temporaryPath, targetPath);
     }
@@ -46,6 +57,10 @@ export async function saveBatch(
       writeTracks(store, transaction, linkTracks(false)),
     );
   } catch (error) {
+    if (hasStoredRows) {
+      // A restore finds tracks in memory, which must hold every stored row.
+      publishTracks(store, linkTracks(true));
+    }
     for (const { temporaryPath } of stagedFiles) {
       await services.fileStore.deleteFile(temporaryPath);
     }

@@ -28,6 +28,7 @@ export type StagedFile = {
   sourcePath: string;
   temporaryPath: string;
   targetPath: string;
+  /** The values that this file gives. A relinked track has its stored id. */
   track: Track;
 };
 
@@ -100,12 +101,13 @@ async function inspectCopy(
     const cause = result.isReadable ? "unsupportedFormat" : result.cause;
     return { status: "rejected", sourcePath, cause };
   }
+  const track = createTrack(context, sourcePath, digest, result.tags);
   return {
     status: storedTrack ? "relinked" : "imported",
     sourcePath,
     temporaryPath,
     targetPath: storedPath ?? createMusicPath(context, result.tags.format),
-    track: storedTrack ?? createTrack(context, sourcePath, digest, result.tags),
+    track: { ...track, id: storedTrack?.id ?? track.id },
   };
 }
 
