@@ -35,7 +35,7 @@ async function createInspectionContext(
   fileStore: LinkedFileStore,
   audioDecoder: AudioDecoder,
 ): Promise<AppContext> {
-  // No screen waits for a turn here.
+  // There is no screen to keep responsive.
   const clock = { ...systemClock, yieldToEventLoop: async () => undefined };
   const services = {
     fileStore,

@@ -107,7 +107,17 @@ it("changes no file", async () => {
   );
 });
 
-it("does not follow a symbolic link in a circle", async () => {
+it("lists a directory that a symbolic link also leads to", async () => {
+  addFixture("Waltz/a.mp3", "waltz.mp3");
+  symlinkSync(path.join(directory, "Waltz"), path.join(directory, "Link"));
+
+  expect(await inspectDirectory(directory, toneDecoder)).toMatchObject([
+    { relativePath: "Link/a.mp3" },
+    { relativePath: "Waltz/a.mp3" },
+  ]);
+});
+
+it("does not follow a cycle of symbolic links", async () => {
   addFixture("a.mp3", "waltz.mp3");
   symlinkSync(directory, path.join(directory, "link"));
 

@@ -11,7 +11,7 @@ function splitWavChannels(wav: Buffer): Float32Array[] {
   const channelCount = wav.readUInt16LE(WAV_CHANNEL_COUNT_OFFSET);
   const data = wav.subarray(wav.indexOf("data") + WAV_CHUNK_HEADER_BYTES);
   // The copy aligns the samples, which a typed array requires.
-  const samples = new Float32Array(Uint8Array.from(data).buffer);
+  const samples = new Float32Array(new Uint8Array(data).buffer);
   return Array.from({ length: channelCount }, (_, channelIndex) => {
     const channel = new Float32Array(samples.length / channelCount);
     for (let index = 0; index < channel.length; index++) {
