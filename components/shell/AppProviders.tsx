@@ -9,6 +9,7 @@ import MessageBar from "@/components/shell/MessageBar";
 import RotatableView from "@/components/shell/RotatableView";
 import { startAnalysisQueue } from "@/lib/analysis/analysis-queue";
 import type { AppContext } from "@/lib/app-context";
+import { deleteOrphanFiles } from "@/lib/library/track-deletion";
 import { ensureLibraryLoaded } from "@/lib/library/track-store";
 import { showError } from "@/lib/messages";
 
@@ -20,9 +21,9 @@ export default function AppProviders({
   children,
 }: AppProvidersProps): ReactNode {
   useEffect(() => {
-    ensureLibraryLoaded(context).catch((error: unknown) =>
-      showError(context.store, error),
-    );
+    ensureLibraryLoaded(context)
+      .then(() => deleteOrphanFiles(context))
+      .catch((error: unknown) => showError(context.store, error));
   }, [context]);
   useEffect(() => startAnalysisQueue(context), [context]);
 

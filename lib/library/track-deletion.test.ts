@@ -100,7 +100,7 @@ it.each(["music/a.mp3", "music/b.mp3"])(
   },
 );
 
-it("keeps an orphan file that a restored track uses again", async () => {
+it("keeps an orphan file that an imported track uses again", async () => {
   const context = await createLibraryContext();
   await killAtFile(context, "music/a.mp3");
 

@@ -55,7 +55,7 @@ export async function deleteOrphanFiles(context: AppContext): Promise<void> {
     return;
   }
   await ensureLibraryLoaded(context);
-  // A restored backup can bring back a deleted track with its former path.
+  // A concurrent import can link a deleted track again, at its former path.
   const usedPaths = new Set(
     store.get(tracksAtom).map(({ fileUri }) => fileUri),
   );

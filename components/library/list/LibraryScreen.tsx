@@ -1,14 +1,7 @@
 import { router, useFocusEffect } from "expo-router";
 import { atom, useAtomValue } from "jotai";
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useState,
-  type ReactNode,
-} from "react";
+import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
 
-import { useAppContext } from "@/components/hooks/use-app-context";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import ImportButton from "@/components/import/ImportButton";
 import LibraryGate from "@/components/library/LibraryGate";
@@ -26,15 +19,12 @@ import ScreenHeader from "@/components/ui/ScreenHeader";
 import SplitView from "@/components/ui/SplitView";
 import StateView from "@/components/ui/StateView";
 import type { Track } from "@/lib/library/track";
-import { deleteOrphanFiles } from "@/lib/library/track-deletion";
 import { DEFAULT_TRACK_QUERY } from "@/lib/library/track-query";
 import { tracksByIdAtom } from "@/lib/library/track-store";
-import { showError } from "@/lib/messages";
 
 const trackCountAtom = atom((get) => get(tracksByIdAtom).size);
 
 export default function LibraryScreen(): ReactNode {
-  const context = useAppContext();
   const isWideLayout = useIsWideLayout();
   const trackCount = useAtomValue(trackCountAtom);
   const [query, setQuery] = useState(DEFAULT_TRACK_QUERY);
@@ -43,12 +33,6 @@ export default function LibraryScreen(): ReactNode {
   const [isSelecting, setIsSelecting] = useState(false);
   const selection = useTrackSelection();
   const { selectedIds, toggleTrack, clearSelection } = selection;
-
-  useEffect(() => {
-    deleteOrphanFiles(context).catch((error: unknown) =>
-      showError(context.store, error),
-    );
-  }, [context]);
 
   const showInPane = useCallback(({ id }: Track) => setPaneTrackId(id), []);
   const startSelection = useCallback(
