@@ -38,7 +38,10 @@ export type AudioPlayer = {
 };
 
 export type AudioSystem = {
-  /** Configures background playback. Call it before each playback session. */
+  /**
+   * Configures background playback. Call it before each playback session.
+   * Rejects when the system refuses, as iOS does during a call.
+   */
   activateSession(): Promise<void>;
   /** Starts loading `source`, paused. `onEvent` is never called synchronously. */
   createPlayer(

@@ -13,10 +13,15 @@ import type {
   AudioSource,
   AudioSystem,
 } from "@/lib/audio-services";
+import { UserFacingError } from "@/lib/errors";
 import type { SignalSound } from "@/lib/settings/settings-store";
 
 const STATUS_INTERVAL_MS = 100;
 const END_OF_FILE_TOLERANCE_SEC = 0.25;
+
+/** iOS refuses the activation while a call or Siri has the audio output. */
+const OUTPUT_IN_USE_MESSAGE =
+  "Music can't play during a call or while another app is using the sound. Try again afterwards.";
 
 const SILENCE_ASSET: number = require("@/assets/sounds/silence.wav");
 const SIGNAL_ASSETS: Record<SignalSound, number> = {
@@ -36,7 +41,9 @@ async function activateSession(): Promise<void> {
     shouldPlayInBackground: true,
     interruptionMode: "doNotMix",
   });
-  await setIsAudioActiveAsync(true);
+  await setIsAudioActiveAsync(true).catch((cause: unknown) => {
+    throw new UserFacingError(OUTPUT_IN_USE_MESSAGE, { cause });
+  });
 }
 
 /**

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { describeError } from "@/lib/errors";
 import {
   startRound,
   stopRound,
@@ -142,6 +143,15 @@ if (Platform.OS === "ios") {
       await expect(startRound(context, template.id)).rejects.toThrow();
 
       expect(getView()).toBeNull();
+    });
+
+    it("names the call as the cause of a refused start", async () => {
+      const { context, phone, template } = await launchOnPhone();
+      phone.startCall();
+
+      const text = await startRound(context, template.id).catch(describeError);
+
+      expect(text).toMatch(/^Music can't play during a call/);
     });
 
     it.each([10, 33])("pauses when headphones go at %d s", async (timeSec) => {
