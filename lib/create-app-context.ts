@@ -5,6 +5,7 @@ import { loadDances } from "@/lib/dances/dance-store";
 import { openDatabase } from "@/lib/database/database";
 import { loadPlaylists } from "@/lib/library/playlist-store";
 import { loadLock } from "@/lib/lock/lock-store";
+import { loadRecentTracks } from "@/lib/playback/recent-tracks";
 import { loadTemplates } from "@/lib/rounds/template-store";
 import type { AppServices } from "@/lib/services";
 import { loadSettings } from "@/lib/settings/settings-store";
@@ -23,6 +24,7 @@ export async function createAppContext(
     await loadSettings(context);
     await loadTemplates(context);
     await loadPlaylists(context);
+    await loadRecentTracks(context);
     await loadLock(context);
   } catch (error) {
     await database.close();

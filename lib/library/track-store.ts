@@ -5,6 +5,7 @@ import type { AppContext, AppStore } from "@/lib/app-context";
 import { decodeRows, upsertRows } from "@/lib/database/bulk";
 import type { Transaction } from "@/lib/database/database";
 import { tracksTable } from "@/lib/database/schema";
+import { UserFacingError } from "@/lib/errors";
 import { addEntries, type IndexEntry } from "@/lib/library/index-entries";
 import type { Track } from "@/lib/library/track";
 import { mapInTimeSlices } from "@/lib/time-slice";
@@ -22,6 +23,14 @@ export const tracksByIdAtom = atom<ReadonlyMap<string, Track>>(new Map());
 export const tracksAtom = atom<readonly Track[]>((get) =>
   Array.from(get(tracksByIdAtom).values()),
 );
+
+export function getExistingTrack(store: AppStore, trackId: string): Track {
+  const track = store.get(tracksByIdAtom).get(trackId);
+  if (!track) {
+    throw new UserFacingError("This track has been deleted.");
+  }
+  return track;
+}
 
 /** Tracks load after launch, so that Home does not wait for them. */
 export const libraryStatusAtom = atom<LibraryStatus>({ state: "loading" });

@@ -8,7 +8,7 @@ import {
 import { dancesAtom } from "@/lib/dances/dance-store";
 import { UserFacingError } from "@/lib/errors";
 import type { Track } from "@/lib/library/track";
-import { tracksByIdAtom } from "@/lib/library/track-store";
+import { getExistingTrack } from "@/lib/library/track-store";
 import type { EndlessSelection } from "@/lib/playback/endless-atoms";
 import {
   createSessionPlan,
@@ -82,9 +82,6 @@ function selectDancePool(store: AppStore, danceId: DanceId): EndlessPool {
 }
 
 function selectSingleTrackPool(store: AppStore, trackId: string): EndlessPool {
-  const track = store.get(tracksByIdAtom).get(trackId);
-  if (!track) {
-    throw new UserFacingError("This track has been deleted.");
-  }
+  const track = getExistingTrack(store, trackId);
   return { danceId: track.danceId, tracks: [track] };
 }

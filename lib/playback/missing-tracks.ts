@@ -1,4 +1,5 @@
 import type { AppContext } from "@/lib/app-context";
+import type { Track } from "@/lib/library/track";
 import { tracksByIdAtom, updateTracks } from "@/lib/library/track-store";
 import { showError } from "@/lib/messages";
 
@@ -18,4 +19,14 @@ export function setTracksMissing(
       isMissing,
     })).catch((error) => showError(context.store, error));
   }
+}
+
+export async function findAbsentTrackIds(
+  { services }: AppContext,
+  tracks: readonly Track[],
+): Promise<string[]> {
+  const hasFiles = await Promise.all(
+    tracks.map(({ fileUri }) => services.fileStore.hasFile(fileUri)),
+  );
+  return tracks.filter((_, index) => !hasFiles[index]).map(({ id }) => id);
 }

@@ -134,6 +134,37 @@ it("marks an absent file missing and says so", async () => {
   expect(store.get(messageAtom)?.text).toContain("missing");
 });
 
+describe("a load that times out", () => {
+  async function exceedLoadTimeout() {
+    const app = await launchApp();
+    app.audio.loadDelayMs = 60_000;
+    await playPreview(app.context, "waltz");
+    await advancePlayback(8);
+    return app;
+  }
+
+  it("stops the preview and says so", async () => {
+    const { store } = await exceedLoadTimeout();
+
+    expect(store.get(previewStateAtom)).toBeNull();
+    expect(store.get(messageAtom)?.text).toContain("too long to load");
+  });
+
+  it("does not mark the track missing", async () => {
+    const { store } = await exceedLoadTimeout();
+
+    expect(store.get(tracksByIdAtom).get("waltz")?.isMissing).toBe(false);
+  });
+});
+
+it("plays on past the load timeout once it has loaded", async () => {
+  const { audio } = await startPreview();
+
+  await advancePlayback(20);
+
+  expect(audio.getSoundingTrackId()).toBe("waltz");
+});
+
 it("stops when its track is deleted", async () => {
   const { store, audio } = await startPreview();
 

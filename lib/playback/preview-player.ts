@@ -2,8 +2,7 @@
 import { atom } from "jotai/vanilla";
 
 import type { AppContext } from "@/lib/app-context";
-import { UserFacingError } from "@/lib/errors";
-import { tracksByIdAtom } from "@/lib/library/track-store";
+import { getExistingTrack } from "@/lib/library/track-store";
 import { TrackPreview } from "@/lib/playback/track-preview";
 
 export {
@@ -65,10 +64,7 @@ function openPreview(context: AppContext, trackId: string): TrackPreview {
   if (currentPreview?.trackId === trackId) {
     return currentPreview;
   }
-  const track = store.get(tracksByIdAtom).get(trackId);
-  if (!track) {
-    throw new UserFacingError("This track has been deleted.");
-  }
+  const track = getExistingTrack(store, trackId);
   const preview = new TrackPreview(context, track, () =>
     store.set(previewAtom, null),
   );

@@ -2,10 +2,8 @@
 import { atom } from "jotai/vanilla";
 
 import type { AppContext } from "@/lib/app-context";
-import { UserFacingError } from "@/lib/errors";
 import { ensureLibraryLoaded } from "@/lib/library/track-store";
 import { endUnlock } from "@/lib/lock/lock-guard";
-import { readLatestLogEntry } from "@/lib/log/log-store";
 import { showError } from "@/lib/messages";
 import { roundSummaryAtom, roundViewAtom } from "@/lib/playback/round-atoms";
 import { createRoundObserver } from "@/lib/playback/round-observer";
@@ -14,7 +12,7 @@ import { SessionRunner } from "@/lib/playback/session/runner";
 import type { SessionAction } from "@/lib/playback/session/state";
 import { buildRoundSchedule } from "@/lib/rounds/schedule";
 import { markTemplateUsed } from "@/lib/rounds/template-actions";
-import { findTemplate } from "@/lib/rounds/template-store";
+import { getExistingTemplate } from "@/lib/rounds/template-store";
 
 const roundRunnerAtom = atom<SessionRunner | null>(null);
 
@@ -27,33 +25,27 @@ export async function startRound(
   templateId: string,
 ): Promise<void> {
   const { services, store } = context;
-  const reportError = (error: unknown): null => {
-    showError(store, error);
-    return null;
-  };
-  const [previousLogEntry] = await Promise.all([
-    readLatestLogEntry(context).catch(reportError),
+  await Promise.all([
     ensureLibraryLoaded(context),
     services.audioSystem.activateSession(),
   ]);
   if (store.get(roundViewAtom)?.template.id === templateId) {
     return;
   }
-  const template = findTemplate(store, templateId);
-  if (!template) {
-    throw new UserFacingError("This round has been deleted.");
-  }
+  const template = getExistingTemplate(store, templateId);
   const round = { template, schedule: buildRoundSchedule(template) };
   const runner = new SessionRunner(
     context,
-    createRoundPlan(store, round, previousLogEntry),
+    createRoundPlan(store, round),
     createRoundObserver(context, round),
   );
   store.set(roundRunnerAtom, runner);
   runner.start();
   dismissRoundSummary(context);
   endUnlock(store);
-  markTemplateUsed(context, templateId).catch(reportError);
+  markTemplateUsed(context, templateId).catch((error: unknown) =>
+    showError(store, error),
+  );
 }
 
 function dispatchAction({ store }: AppContext, action: SessionAction): void {

@@ -5,6 +5,7 @@ import type { LogEntry, LogItem } from "@/lib/log/log-entry";
 import { writeLogEntries } from "@/lib/log/log-store";
 import { roundToDecimals } from "@/lib/math";
 import { haveEqualFields } from "@/lib/playback/publish";
+import { publishRecentTracks } from "@/lib/playback/recent-tracks";
 import { getScheduledPhase, type Round } from "@/lib/playback/round-plan";
 import {
   listPlays,
@@ -42,7 +43,9 @@ export class RoundLog {
     };
     if (!haveEqualFields(this.checkpoint, checkpoint)) {
       this.checkpoint = checkpoint;
-      this.latestWrite = this.writeEntry(this.createEntry(state));
+      const entry = this.createEntry(state);
+      publishRecentTracks(this.context.store, entry.items);
+      this.latestWrite = this.writeEntry(entry);
     }
   }
 

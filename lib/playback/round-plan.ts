@@ -2,8 +2,8 @@ import type { AppStore } from "@/lib/app-context";
 import { dancesAtom } from "@/lib/dances/dance-store";
 import type { Track } from "@/lib/library/track";
 import { tracksByIdAtom } from "@/lib/library/track-store";
-import type { LogEntry } from "@/lib/log/log-entry";
 import { formatAnnouncement } from "@/lib/playback/announcement";
+import { recentTrackIdsAtom } from "@/lib/playback/recent-tracks";
 import { ANNOUNCEMENT_DURATION_MS } from "@/lib/playback/session/phases";
 import {
   createSessionPlan,
@@ -25,7 +25,6 @@ export type Round = { template: RoundTemplate; schedule: RoundSchedule };
 export function createRoundPlan(
   store: AppStore,
   { template, schedule }: Round,
-  previousLogEntry: LogEntry | null,
 ): SessionPlan {
   return createSessionPlan({
     phases: schedule.map((phase) =>
@@ -34,9 +33,7 @@ export function createRoundPlan(
         : planBreak(template, phase),
     ),
     tracksByPoolId: selectPools(store, template),
-    recentTrackIds: new Set(
-      previousLogEntry?.items.flatMap(({ trackId }) => trackId ?? []),
-    ),
+    recentTrackIds: store.get(recentTrackIdsAtom),
     dances: store.get(dancesAtom),
     autoTempo: template.autoTempo,
     skipStart: template.skipStart,

@@ -24,6 +24,9 @@ type TrackPlayerOptions = {
   onEvent(event: TrackPlayerEvent): void;
 };
 
+/** The owner of a player checks it, since Android freezes background timers. */
+export const LOAD_TIMEOUT_MS = 8000;
+
 export const SILENT_OUTPUT: PlayerOutput = {
   isPlaying: false,
   volume: 0,

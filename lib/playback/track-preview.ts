@@ -19,6 +19,7 @@ import {
 import { setTracksMissing } from "@/lib/playback/missing-tracks";
 import { publishIfChanged } from "@/lib/playback/publish";
 import {
+  LOAD_TIMEOUT_MS,
   TrackPlayer,
   type TrackPlayerEvent,
 } from "@/lib/playback/track-player";
@@ -26,6 +27,7 @@ import { settingsAtom } from "@/lib/settings/settings-store";
 
 const UNPLAYABLE_MESSAGE =
   "This track's file is missing or can't be played. Import it again.";
+const LOAD_TIMEOUT_MESSAGE = "This track took too long to load. Try again.";
 
 export type PreviewState = { trackId: string; isPlaying: boolean };
 
@@ -40,6 +42,7 @@ export class TrackPreview {
   readonly trackId: string;
   private player: TrackPlayer;
   private unsubscribe: () => void;
+  private stopLoadTimer: () => void;
   private isPlaying = false;
   private isStartPending = false;
   private hasLoaded = false;
@@ -57,6 +60,10 @@ export class TrackPreview {
       source: { kind: "file", path: track.fileUri },
       onEvent: (event) => this.handleEvent(event),
     });
+    this.stopLoadTimer = services.clock.startInterval(
+      () => this.stopWithError(LOAD_TIMEOUT_MESSAGE),
+      LOAD_TIMEOUT_MS,
+    );
     this.unsubscribe = store.sub(tracksByIdAtom, () => this.reloadTrack());
     this.pause();
   }
@@ -88,12 +95,18 @@ export class TrackPreview {
   stop(): void {
     const { store } = this.context;
     this.isStartPending = false;
+    this.stopLoadTimer();
     this.unsubscribe();
     this.player.release();
     releaseAudioOutput(store, this);
     this.onStop();
     store.set(previewStateAtom, null);
     store.set(previewPositionSecAtom, 0);
+  }
+
+  private stopWithError(message: string): void {
+    this.stop();
+    showError(this.context.store, new UserFacingError(message));
   }
 
   private setPlaying(isPlaying: boolean): void {
@@ -139,6 +152,7 @@ export class TrackPreview {
     switch (event) {
       case "ready":
         this.hasLoaded = true;
+        this.stopLoadTimer();
         return setTracksMissing(this.context, [this.trackId], false);
       case "progress":
         return store.set(previewPositionSecAtom, this.player.getPositionSec());
@@ -148,9 +162,8 @@ export class TrackPreview {
         this.pause();
         return this.seekTo(0);
       case "failed":
-        this.stop();
-        setTracksMissing(this.context, [this.trackId], !this.hasLoaded);
-        return showError(store, new UserFacingError(UNPLAYABLE_MESSAGE));
+        this.stopWithError(UNPLAYABLE_MESSAGE);
+        return setTracksMissing(this.context, [this.trackId], !this.hasLoaded);
     }
   }
 }

@@ -1,6 +1,5 @@
 import type { AppContext } from "@/lib/app-context";
 import type { DanceStyle } from "@/lib/dances/catalog";
-import { UserFacingError } from "@/lib/errors";
 import { ensureLibraryLoaded, tracksByIdAtom } from "@/lib/library/track-store";
 import { requireUnlock } from "@/lib/lock/lock-guard";
 import { createDefaultTemplate } from "@/lib/rounds/default-template";
@@ -9,6 +8,7 @@ import { selectedTemplateIdAtom } from "@/lib/rounds/template-list";
 import { createCopyName, createUniqueName } from "@/lib/rounds/template-names";
 import {
   findTemplate,
+  getExistingTemplate,
   removeTemplate,
   templatesAtom,
   writeTemplates,
@@ -60,10 +60,7 @@ export async function duplicateTemplate(
   context: AppContext,
   templateId: string,
 ): Promise<void> {
-  const original = findTemplate(context.store, templateId);
-  if (!original) {
-    throw new UserFacingError("This round has been deleted.");
-  }
+  const original = getExistingTemplate(context.store, templateId);
   await saveTemplate(context, {
     ...original,
     ...createIdentity(context),

@@ -6,6 +6,7 @@ import { upsertById } from "@/lib/arrays";
 import type { Transaction } from "@/lib/database/database";
 import { breakTracksTable, templatesTable } from "@/lib/database/schema";
 import { replaceTrackIds, selectTrackIds } from "@/lib/database/track-lists";
+import { UserFacingError } from "@/lib/errors";
 import { roundTemplateSchema, type RoundTemplate } from "@/lib/rounds/template";
 
 export const templatesAtom = atom<readonly RoundTemplate[]>([]);
@@ -15,6 +16,17 @@ export function findTemplate(
   templateId: string,
 ): RoundTemplate | undefined {
   return store.get(templatesAtom).find(({ id }) => id === templateId);
+}
+
+export function getExistingTemplate(
+  store: AppStore,
+  templateId: string,
+): RoundTemplate {
+  const template = findTemplate(store, templateId);
+  if (!template) {
+    throw new UserFacingError("This round has been deleted.");
+  }
+  return template;
 }
 
 export async function loadTemplates({

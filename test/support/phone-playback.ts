@@ -9,8 +9,7 @@ import { startRound } from "@/lib/playback/round-controls";
 import type { RoundTemplate } from "@/lib/rounds/template";
 import { systemClock } from "@/lib/system-clock";
 import { createSimulatedPhone } from "@/test/doubles/expo-audio";
-import { buildTemplate } from "@/test/support/builders";
-import { TANGO, WALTZ } from "@/test/support/playback";
+import { buildTestTemplate, TANGO, WALTZ } from "@/test/support/playback";
 import { createTestContext } from "@/test/support/test-context";
 
 jest.mock("expo-audio", () => jest.requireActual("@/test/doubles/expo-audio"));
@@ -20,15 +19,10 @@ afterEach(() => jest.useRealTimers());
 
 type PhoneSetup = { tracks?: Track[]; template?: Partial<RoundTemplate> };
 
-/** The round is a 30 s Waltz, a 10 s break and a 30 s Tango by default. */
+/** Launches with the round of `buildTestTemplate`. */
 export async function launchOnPhone(setup: PhoneSetup = {}) {
   const { tracks = [WALTZ, TANGO] } = setup;
-  const template = buildTemplate({
-    danceIds: ["standard-waltz", "standard-tango"],
-    danceLengthSec: 30,
-    breakLengthSec: 10,
-    ...setup.template,
-  });
+  const template = buildTestTemplate(setup.template);
   const phone = createSimulatedPhone();
   const { database, services, store } = await createTestContext({
     tracks,

@@ -5,6 +5,7 @@ import type { Track } from "@/lib/library/track";
 import { roundCountdownAtom, roundViewAtom } from "@/lib/playback/round-atoms";
 import { startRound } from "@/lib/playback/round-controls";
 import type { RoundTemplate } from "@/lib/rounds/template";
+import type { FakeServices } from "@/test/fakes/fake-services";
 import { buildTemplate, buildTrack } from "@/test/support/builders";
 import {
   createTestContext,
@@ -46,26 +47,31 @@ export function buildTracks(
 export const WALTZ = buildTrack({ id: "waltz" });
 export const TANGO = buildTrack({ id: "tango", danceId: "standard-tango" });
 
-type RoundSetup = Omit<StoredData, "templates"> & {
-  template?: Partial<RoundTemplate>;
-  /** Runs between the launch and the start. */
-  prepare?(context: TestContext): unknown;
-};
-
-/** Starts a 30 s Waltz, a 10 s break and a 30 s Tango, unless `setup` differs. */
-export async function startTestRound(setup: RoundSetup = {}) {
-  const template = buildTemplate({
+/** Builds a 30 s Waltz, a 10 s break and a 30 s Tango. */
+export function buildTestTemplate(overrides: Partial<RoundTemplate> = {}) {
+  return buildTemplate({
     name: "Test final",
     danceIds: ["standard-waltz", "standard-tango"],
     danceLengthSec: 30,
     breakLengthSec: 10,
-    ...setup.template,
+    ...overrides,
   });
-  const context = await createTestContext({
-    tracks: [WALTZ, TANGO],
-    ...setup,
-    templates: [template],
-  });
+}
+
+type RoundSetup = Omit<StoredData, "templates"> & {
+  template?: Partial<RoundTemplate>;
+  services?: FakeServices;
+  /** Runs between the launch and the start. */
+  prepare?(context: TestContext): unknown;
+};
+
+/** Starts the round of `buildTestTemplate`. */
+export async function startTestRound(setup: RoundSetup = {}) {
+  const template = buildTestTemplate(setup.template);
+  const context = await createTestContext(
+    { tracks: [WALTZ, TANGO], ...setup, templates: [template] },
+    setup.services,
+  );
   await setup.prepare?.(context);
   await startRound(context, template.id);
   await advancePlayback(0);

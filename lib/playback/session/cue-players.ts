@@ -1,10 +1,15 @@
 import type { AppContext } from "@/lib/app-context";
+import { showError } from "@/lib/messages";
 import { computeGainDb, computeVolume } from "@/lib/playback/gain";
-import { setTracksMissing } from "@/lib/playback/missing-tracks";
+import {
+  findAbsentTrackIds,
+  setTracksMissing,
+} from "@/lib/playback/missing-tracks";
 import {
   computeFadeFactor,
   getRate,
 } from "@/lib/playback/session/dance-length";
+import type { SessionPlan } from "@/lib/playback/session/plan";
 import {
   isPlaying,
   listCues,
@@ -18,26 +23,35 @@ import {
   type TrackPlayerEvent,
 } from "@/lib/playback/track-player";
 
+/**
+ * After this many failures of tracks that are not marked missing, all files of
+ * the plan are checked at once. One attempt per absent file takes quadratic time.
+ */
+const FAILURE_COUNT_FOR_FILE_CHECK = 5;
+
 /** Keeps one player for each cue of a session's state, and none besides. */
 export class CuePlayers {
   private playersByCueId = new Map<number, TrackPlayer>();
+  private newFailureCount = 0;
 
   constructor(
     private context: AppContext,
+    private plan: SessionPlan,
     private dispatch: (action: SessionAction) => void,
   ) {}
 
   applyState(state: SessionState): void {
     const { cue, preloadedCues } = state;
+    // First, because a release blocks on the native player and delays the sound.
+    if (cue) {
+      this.ensurePlayer(cue).setOutput(computeOutput(state, cue));
+    }
     const cues = listCues(state);
     for (const [cueId, player] of this.playersByCueId) {
       if (!cues.some(({ id }) => id === cueId)) {
         player.release();
         this.playersByCueId.delete(cueId);
       }
-    }
-    if (cue) {
-      this.ensurePlayer(cue).setOutput(computeOutput(state, cue));
     }
     preloadedCues.forEach((preloadedCue) => this.ensurePlayer(preloadedCue));
   }
@@ -63,9 +77,23 @@ export class CuePlayers {
       case "finished":
         return this.dispatch({ type: "cueFinished", cueId: cue.id });
       case "failed":
-        return this.dispatch({ type: "cueFailed", cueId: cue.id });
+        return this.handleFailure(cue);
       case "interrupted":
         return this.dispatch({ type: "pause", reason: "interruption" });
+    }
+  }
+
+  private handleFailure({ id, track }: Cue): void {
+    this.dispatch({ type: "cueFailed", cueId: id });
+    if (track.isMissing) {
+      return;
+    }
+    this.newFailureCount++;
+    if (this.newFailureCount === FAILURE_COUNT_FOR_FILE_CHECK) {
+      const tracks = Object.values(this.plan.tracksByPoolId).flat();
+      findAbsentTrackIds(this.context, tracks)
+        .then((trackIds) => this.dispatch({ type: "tracksFailed", trackIds }))
+        .catch((error: unknown) => showError(this.context.store, error));
     }
   }
 }

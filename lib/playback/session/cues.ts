@@ -114,24 +114,24 @@ export function closePlay(
   return { ...state, closedPlays: [...closedPlays, play], openPlay: null };
 }
 
-/** Removes an unplayable track from the session, and replaces it if current. */
-export function discardTrack(
+/** Removes tracks from the session, and replaces the current one among them. */
+export function discardTracks(
   state: SessionState,
-  trackId: string,
+  trackIds: readonly string[],
 ): SessionState {
+  const discardedIds = new Set(trackIds);
   const discardedState = {
-    ...dropPreloadedCues(state, (cue) => cue.track.id === trackId),
-    failedTrackIds: [...state.failedTrackIds, trackId],
+    ...dropPreloadedCues(state, (cue) => discardedIds.has(cue.track.id)),
     tracksByPoolId: filterLists(
       state.tracksByPoolId,
-      ({ id }) => id !== trackId,
+      ({ id }) => !discardedIds.has(id),
     ),
     playedIdsByPoolId: filterLists(
       state.playedIdsByPoolId,
-      (id) => id !== trackId,
+      (id) => !discardedIds.has(id),
     ),
   };
-  return state.cue?.track.id === trackId
+  return state.cue && discardedIds.has(state.cue.track.id)
     ? playAnotherTrack(closePlay(discardedState, "played"))
     : discardedState;
 }

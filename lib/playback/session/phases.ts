@@ -1,7 +1,7 @@
 /** The transitions that time causes: phases, signals, announcements, timeouts. */
 import {
   closePlay,
-  discardTrack,
+  discardTracks,
   playOpeningTrack,
 } from "@/lib/playback/session/cues";
 import { getRate } from "@/lib/playback/session/dance-length";
@@ -12,9 +12,9 @@ import {
   listCues,
   type SessionState,
 } from "@/lib/playback/session/state";
+import { LOAD_TIMEOUT_MS } from "@/lib/playback/track-player";
 
 const MAX_TICK_GAP_MS = 5000;
-const LOAD_TIMEOUT_MS = 8000;
 export const ANNOUNCEMENT_DURATION_MS = 4000;
 
 /** The state that each phase starts with. */
@@ -74,7 +74,7 @@ export function discardTimedOutLoad(state: SessionState): SessionState {
     (cue) => !cue.isLoaded && state.nowMs - cue.requestedAtMs > LOAD_TIMEOUT_MS,
   );
   return timedOutCue && isPlaying(state)
-    ? discardTrack(state, timedOutCue.track.id)
+    ? discardTracks(state, [timedOutCue.track.id])
     : state;
 }
 

@@ -2,7 +2,7 @@
 import {
   beginDanceMusic,
   closePlay,
-  discardTrack,
+  discardTracks,
   playAnotherTrack,
   reloadCue,
 } from "@/lib/playback/session/cues";
@@ -59,5 +59,13 @@ export function handleCueFailed(
     return { ...reloadedState, pauseReason: "playerError" };
   }
   const failedCue = listCues(state).find(({ id }) => id === cueId);
-  return failedCue ? discardTrack(state, failedCue.track.id) : state;
+  return failedCue ? handleTracksFailed(state, [failedCue.track.id]) : state;
+}
+
+export function handleTracksFailed(
+  state: SessionState,
+  trackIds: readonly string[],
+): SessionState {
+  const failedTrackIds = [...new Set(state.failedTrackIds.concat(trackIds))];
+  return discardTracks({ ...state, failedTrackIds }, trackIds);
 }

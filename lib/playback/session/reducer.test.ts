@@ -212,7 +212,8 @@ it("never plays a track twice in a row when it has a choice", () => {
   assertForEachTransition((state) =>
     Object.entries(state.playedIdsByPoolId).every(
       ([poolId, ids]) =>
-        state.failedTrackIds.length > 0 ||
+        state.tracksByPoolId[poolId].length <
+          state.plan.tracksByPoolId[poolId].length ||
         state.tracksByPoolId[poolId].length === 1 ||
         ids.every((id, index) => id !== ids[index - 1]),
     ),

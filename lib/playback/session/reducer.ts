@@ -13,6 +13,7 @@ import {
   handleCueFailed,
   handleCueFinished,
   handleCueLoaded,
+  handleTracksFailed,
 } from "@/lib/playback/session/player-events";
 import type {
   EventStamp,
@@ -115,5 +116,7 @@ function applyAction(state: SessionState, action: SessionAction): SessionState {
       return handleCueFinished(state, action.cueId);
     case "cueFailed":
       return handleCueFailed(state, action.cueId);
+    case "tracksFailed":
+      return handleTracksFailed(state, action.trackIds);
   }
 }

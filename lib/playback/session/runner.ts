@@ -52,7 +52,7 @@ export class SessionRunner {
   ) {
     this.state = createSessionState(plan, this.createStamp());
     const dispatch = this.dispatch.bind(this);
-    this.cuePlayers = new CuePlayers(context, dispatch);
+    this.cuePlayers = new CuePlayers(context, plan, dispatch);
     this.tickSource = new TickSource(context, dispatch);
   }
 

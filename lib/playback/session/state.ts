@@ -53,10 +53,11 @@ export type SessionState = {
   /** Loaded ahead for the next dance and for the break before it. */
   preloadedCues: readonly Cue[];
   cueCount: number;
-  /** The plan's pools without the tracks in `failedTrackIds`. */
+  /** The plan's pools without the tracks whose load failed or timed out. */
   tracksByPoolId: SessionPlan["tracksByPoolId"];
   /** In playing order, with repeats. */
   playedIdsByPoolId: Readonly<Record<string, readonly string[]>>;
+  /** The tracks to mark missing. A timeout says nothing about the file. */
   failedTrackIds: readonly string[];
 
   closedPlays: readonly TrackPlay[];
@@ -75,7 +76,8 @@ export type SessionAction =
   | { type: "extendBreak" }
   | { type: "stepTempo"; direction: 1 | -1 }
   | { type: "stop" }
-  | { type: "cueLoaded" | "cueFinished" | "cueFailed"; cueId: number };
+  | { type: "cueLoaded" | "cueFinished" | "cueFailed"; cueId: number }
+  | { type: "tracksFailed"; trackIds: readonly string[] };
 
 /** The inputs that keep the reducer pure. `randomFraction` is in [0, 1). */
 export type EventStamp = { nowMs: number; randomFraction: number };
