@@ -20,7 +20,8 @@ const CSV_OPTIONS: UnparseConfig = {
  * spreadsheet would evaluate as a formula gets a leading apostrophe.
  */
 export function encodeCsvRows(rows: CsvRow[]): string {
-  return unparse(rows, CSV_OPTIONS) + LINE_BREAK;
+  // Unlike `+`, `join` yields one flat string and frees the piece of each field.
+  return [unparse(rows, CSV_OPTIONS), LINE_BREAK].join("");
 }
 
 /** Without the byte order mark, Excel does not read the file as UTF-8. */

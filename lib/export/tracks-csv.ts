@@ -1,23 +1,17 @@
 import type { AppContext } from "@/lib/app-context";
-import {
-  DANCE_IDS,
-  STYLE_NAMES,
-  type Dance,
-  type DanceId,
-} from "@/lib/dances/catalog";
+import { STYLE_NAMES, type Dance } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
 import { convertToBarsPerMinute } from "@/lib/dances/tempo";
 import { UserFacingError } from "@/lib/errors";
 import { assembleCsv, encodeCsvRows, type CsvRow } from "@/lib/export/csv";
-import {
-  compareKeys,
-  createSortKey,
-  foldText,
-} from "@/lib/library/search-text";
 import type { Track } from "@/lib/library/track";
-import { ensureLibraryLoaded, tracksAtom } from "@/lib/library/track-store";
+import {
+  createTrackQueryAtom,
+  DEFAULT_TRACK_QUERY,
+} from "@/lib/library/track-query";
+import { ensureLibraryLoaded } from "@/lib/library/track-store";
 import { roundToDecimals } from "@/lib/math";
-import { createTimeSlicer } from "@/lib/time-slice";
+import { mapInTimeSlices } from "@/lib/time-slice";
 
 const COLUMNS = [
   "Title",
@@ -39,32 +33,20 @@ const COLUMNS = [
 /** Builds one row for each track, by dance and then by title. */
 export async function buildTracksCsv(context: AppContext): Promise<string> {
   await ensureLibraryLoaded(context);
-  const tracks = context.store.get(tracksAtom);
+  const { services, store } = context;
+  const tracks = store.get(
+    createTrackQueryAtom({ ...DEFAULT_TRACK_QUERY, order: "dance" }),
+  );
   if (tracks.length === 0) {
     throw new UserFacingError("Nothing to export yet. Import music first.");
   }
-  const dances = context.store.get(dancesAtom);
-  const yieldIfSliceExpired = createTimeSlicer(context.services.clock);
-  const encodedRows: string[] = [];
-  for (const danceId of [...DANCE_IDS, null]) {
-    const dance = danceId && dances[danceId];
-    for (const track of selectTracksByTitle(tracks, danceId)) {
-      encodedRows.push(encodeCsvRows([buildTrackRow(track, dance)]));
-      await yieldIfSliceExpired();
-    }
-  }
+  const dances = store.get(dancesAtom);
+  const encodedRows = await mapInTimeSlices(services.clock, tracks, (track) =>
+    encodeCsvRows([
+      buildTrackRow(track, track.danceId && dances[track.danceId]),
+    ]),
+  );
   return assembleCsv(COLUMNS, encodedRows);
-}
-
-function selectTracksByTitle(
-  tracks: readonly Track[],
-  danceId: DanceId | null,
-): Track[] {
-  return tracks
-    .filter((track) => track.danceId === danceId)
-    .map((track) => ({ track, key: createSortKey(foldText(track.title)) }))
-    .sort((first, second) => compareKeys(first.key, second.key))
-    .map(({ track }) => track);
 }
 
 function buildTrackRow(track: Track, dance: Dance | null): CsvRow {
