@@ -4,6 +4,12 @@ import { migrateDatabase } from "@/lib/database/migrate";
 import { runInSqlTransaction } from "@/lib/database/sql-transaction";
 import type { SqlDriver } from "@/lib/services";
 
+/** The cache, in KiB, holds 15,000 tracks, so a bulk edit writes each page once. */
+const CONNECTION_PRAGMAS = `
+  pragma journal_mode = wal;
+  pragma foreign_keys = on;
+  pragma cache_size = -16000;`;
+
 export type Orm = SqliteRemoteDatabase;
 
 export type Transaction = {
@@ -32,9 +38,7 @@ export type Database = {
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   try {
     await migrateDatabase(driver);
-    await driver.execute(
-      "pragma journal_mode = wal; pragma foreign_keys = on;",
-    );
+    await driver.execute(CONNECTION_PRAGMAS);
   } catch (error) {
     await driver.close();
     throw error;
