@@ -1,4 +1,4 @@
-import { useAtomValue } from "jotai";
+import { atom, useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -8,6 +8,8 @@ import Chip from "@/components/ui/Chip";
 import Sheet from "@/components/ui/Sheet";
 import { toggleValue } from "@/lib/arrays";
 import { formatCount } from "@/lib/format";
+
+const noGroupsAtom = atom([]);
 
 type FilterChipProps = {
   definition: FilterDefinition;
@@ -24,7 +26,9 @@ export default function FilterChip({
   onChange,
 }: FilterChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const groups = useAtomValue(groupsAtom);
+  // Counting the groups reads the whole library, so it waits until one is shown.
+  const needsGroups = isOpen || selectedIds.length === 1;
+  const groups = useAtomValue(needsGroups ? groupsAtom : noGroupsAtom);
   const onlyGroup =
     selectedIds.length === 1
       ? groups.find(({ id }) => id === selectedIds[0])
