@@ -16,3 +16,14 @@ export function upsertById<Item extends { id: string }>(
   const newIds = new Set(newItems.map(({ id }) => id));
   return [...items.filter(({ id }) => !newIds.has(id)), ...newItems];
 }
+
+/** Whether the arrays hold the identical items in the same order. */
+export function haveSameItems<Item>(
+  first: readonly Item[],
+  second: readonly Item[],
+): boolean {
+  return (
+    first.length === second.length &&
+    first.every((item, index) => item === second[index])
+  );
+}

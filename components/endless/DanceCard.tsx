@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
@@ -12,8 +12,7 @@ import {
   type DanceId,
 } from "@/lib/dances/catalog";
 import { formatCount } from "@/lib/format";
-import { selectEndlessTracks } from "@/lib/playback/endless-plan";
-import { libraryIndexAtom } from "@/lib/rounds/library-index";
+import { createEndlessCountAtom } from "@/lib/playback/endless-plan";
 import { DISABLED_OPACITY, SPACING } from "@/lib/theme";
 
 type DanceCardProps = { danceId: DanceId; onPress(): void };
@@ -23,8 +22,9 @@ export default function DanceCard({
   onPress,
 }: DanceCardProps): ReactNode {
   const dance = DEFAULT_DANCES[danceId];
-  const tracks = selectEndlessTracks(useAtomValue(libraryIndexAtom), dance);
-  const trackCount = tracks.filter((track) => !track.isMissing).length;
+  const trackCount = useAtomValue(
+    useMemo(() => createEndlessCountAtom(dance), [dance]),
+  );
   const countText =
     trackCount === 0 ? "No music" : formatCount(trackCount, "track");
   return (

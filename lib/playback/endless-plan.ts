@@ -1,4 +1,8 @@
+import { atom, type Atom } from "jotai/vanilla";
+import { selectAtom } from "jotai/vanilla/utils";
+
 import type { AppStore } from "@/lib/app-context";
+import { haveSameItems } from "@/lib/arrays";
 import {
   formatDanceName,
   isAmericanStyle,
@@ -16,12 +20,11 @@ import {
 } from "@/lib/playback/session/plan";
 import {
   selectCandidateTracks,
+  selectDanceTracks,
   UNRESTRICTED_CRITERIA,
+  type CandidateCriteria,
 } from "@/lib/rounds/candidates";
-import {
-  libraryIndexAtom,
-  type LibraryIndex,
-} from "@/lib/rounds/library-index";
+import { libraryIndexAtom } from "@/lib/rounds/library-index";
 import { settingsAtom } from "@/lib/settings/settings-store";
 
 const POOL_ID = "endless";
@@ -59,22 +62,44 @@ export function createEndlessPlan(
   });
 }
 
+/** As in a new template, an American dance also plays its counterpart's tracks. */
+function createEndlessCriteria({ style }: Dance): CandidateCriteria {
+  return {
+    ...UNRESTRICTED_CRITERIA,
+    includeOtherStyle: isAmericanStyle(style),
+  };
+}
+
 /**
- * Returns the tracks of `dance`, those marked missing included. As in a new
- * template, an American dance also plays its International counterpart's.
+ * Returns an atom of the number of tracks that can play for `dance`. It counts
+ * again only when a track of that dance changes.
  */
-export function selectEndlessTracks(
-  library: LibraryIndex,
-  dance: Dance,
-): readonly Track[] {
-  const includeOtherStyle = isAmericanStyle(dance.style);
-  const criteria = { ...UNRESTRICTED_CRITERIA, includeOtherStyle };
-  return selectCandidateTracks(library, criteria, dance);
+export function createEndlessCountAtom(dance: Dance): Atom<number> {
+  const criteria = createEndlessCriteria(dance);
+  const libraryAtom = selectAtom(
+    libraryIndexAtom,
+    (library) => library,
+    (first, second) =>
+      haveSameItems(
+        selectDanceTracks(first, criteria, dance.id),
+        selectDanceTracks(second, criteria, dance.id),
+      ),
+  );
+  return atom(
+    (get) =>
+      selectCandidateTracks(get(libraryAtom), criteria, dance).filter(
+        (track) => !track.isMissing,
+      ).length,
+  );
 }
 
 function selectDancePool(store: AppStore, danceId: DanceId): EndlessPool {
   const dance = store.get(dancesAtom)[danceId];
-  const tracks = selectEndlessTracks(store.get(libraryIndexAtom), dance);
+  const tracks = selectCandidateTracks(
+    store.get(libraryIndexAtom),
+    createEndlessCriteria(dance),
+    dance,
+  );
   if (tracks.length === 0) {
     throw new UserFacingError(`No music for ${formatDanceName(danceId)}`);
   }
