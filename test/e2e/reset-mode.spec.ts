@@ -40,3 +40,13 @@ test("?samples restores the samples after a fresh install", async ({
 
   await expect(page.getByText(SAMPLE_ROUND_NAME)).toBeVisible();
 });
+
+test("?tracks fills the library with that many generated tracks", async ({
+  page,
+}) => {
+  await page.goto("/library?tracks=600");
+
+  await expect(page.getByPlaceholder("Search 600 tracks")).toBeVisible({
+    timeout: SEEDING_TIMEOUT_MS,
+  });
+});
