@@ -153,6 +153,13 @@ export const RADIUS = {
 export const TOUCH_TARGET_SIZE = 48;
 export const HEADER_HEIGHT = 64;
 export const MAX_CONTENT_WIDTH = 640;
+export const MAX_FONT_SCALE = 2;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const DISABLED_OPACITY = 0.4;
 export const TRANSITION_DURATION_MS = 200;
+
+export const CENTERED_COLUMN = {
+  alignSelf: "center",
+  width: "100%",
+  maxWidth: MAX_CONTENT_WIDTH,
+} as const;

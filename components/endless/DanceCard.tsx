@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import DanceTile from "@/components/ui/DanceTile";
@@ -21,6 +22,7 @@ export default function DanceCard({
   danceId,
   onPress,
 }: DanceCardProps): ReactNode {
+  const isWideLayout = useIsWideLayout();
   const dance = DEFAULT_DANCES[danceId];
   const trackCount = useAtomValue(
     useMemo(() => createEndlessCountAtom(dance), [dance]),
@@ -35,11 +37,11 @@ export default function DanceCard({
         style={styles.content}
       >
         <View style={trackCount === 0 && styles.dimmed}>
-          <DanceTile danceId={danceId} size={48} />
+          <DanceTile danceId={danceId} size={isWideLayout ? 64 : 48} />
         </View>
         <View>
           <AppText
-            variant="label"
+            variant={isWideLayout ? "rowTitle" : "label"}
             color={trackCount === 0 ? "textMuted" : "text"}
             style={styles.text}
           >

@@ -12,7 +12,9 @@ import {
 import { clamp } from "@/lib/math";
 import { SPACING } from "@/lib/theme";
 
-const MIN_CELL_WIDTH = 100;
+/** The longest word of a dance name, at a font scale of 1. */
+const MAX_WORD_WIDTH = 70;
+const CELL_PADDING_WIDTH = 30;
 const MAX_COLUMN_COUNT = 5;
 
 type DanceGridProps = {
@@ -26,7 +28,7 @@ export default function DanceGrid({
 }: DanceGridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = clamp(
-    Math.floor(width / (MIN_CELL_WIDTH * fontScale)),
+    Math.floor(width / (MAX_WORD_WIDTH * fontScale + CELL_PADDING_WIDTH)),
     1,
     MAX_COLUMN_COUNT,
   );

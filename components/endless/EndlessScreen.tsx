@@ -8,6 +8,7 @@ import { useAction } from "@/components/hooks/use-action";
 import ImportButton from "@/components/import/ImportButton";
 import LibraryGate from "@/components/library/LibraryGate";
 import TrackPicker from "@/components/library/TrackPicker";
+import Icon from "@/components/ui/Icon";
 import PressableRow from "@/components/ui/PressableRow";
 import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
@@ -61,6 +62,7 @@ function MusicChooser(): ReactNode {
           onPress={() => setIsPickingTrack(true)}
         />
         <SwitchRow
+          leading={<Icon name="speedometer" size={24} color="primary" />}
           title="Auto tempo"
           subtitle="Matches each track to your target"
           value={autoTempo}

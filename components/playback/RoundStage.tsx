@@ -55,7 +55,7 @@ export default function RoundStage({ view }: { view: RoundView }): ReactNode {
       <Stage
         gradient={phase.kind === "dance" ? "dance" : "break"}
         pauseReason={pauseReason}
-        swipeText={getSwipeText(phase)}
+        swipeText={getSwipeText(view)}
         name={template.name}
         status={formatRoundStatus(view)}
         progress={<RoundProgress template={template} phase={phase} />}

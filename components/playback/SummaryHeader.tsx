@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import GradientFill from "@/components/playback/stage/GradientFill";
 import StageText from "@/components/playback/stage/StageText";
 import StageTitle from "@/components/playback/stage/StageTitle";
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import Icon from "@/components/ui/Icon";
 import { formatDuration } from "@/lib/format";
 import type { RoundSummary } from "@/lib/playback/round-atoms";
@@ -20,10 +21,20 @@ export default function SummaryHeader({
   summary: RoundSummary;
 }): ReactNode {
   const { danceCount, dancedSec, totalSec, templateName } = summary;
+  const { scale } = useStageMetrics();
   return (
-    <View style={styles.header}>
+    <View
+      style={[
+        styles.header,
+        { gap: SPACING.md * scale, paddingVertical: SPACING.xl * scale },
+      ]}
+    >
       <GradientFill gradient="dance" />
-      <Icon name="trophy" size={56} fixedColor={PLAYBACK_COLORS.accent} />
+      <Icon
+        name="trophy"
+        size={56 * scale}
+        fixedColor={PLAYBACK_COLORS.accent}
+      />
       <StageTitle text="Final complete" baseFontSize={48} />
       <StageText color="textMuted" style={styles.centered}>
         {templateName}
@@ -56,9 +67,7 @@ function Figure({ value, label }: { value: string; label: string }): ReactNode {
 const styles = StyleSheet.create({
   header: {
     alignItems: "center",
-    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xl,
     backgroundColor: PLAYBACK_GRADIENTS.dance[0],
   },
   centered: { textAlign: "center" },

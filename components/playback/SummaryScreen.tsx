@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useAppContext } from "@/components/hooks/use-app-context";
@@ -15,7 +16,7 @@ import Section from "@/components/ui/Section";
 import { lockedAreasAtom } from "@/lib/lock/lock-guard";
 import type { RoundSummary } from "@/lib/playback/round-atoms";
 import { dismissRoundSummary, startRound } from "@/lib/playback/round-controls";
-import { MAX_CONTENT_WIDTH, PLAYBACK_GRADIENTS, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, PLAYBACK_GRADIENTS, SPACING } from "@/lib/theme";
 
 export default function SummaryScreen({
   summary,
@@ -23,6 +24,7 @@ export default function SummaryScreen({
   summary: RoundSummary;
 }): ReactNode {
   const context = useAppContext();
+  const insets = useSafeAreaInsets();
   const restartRound = useAction(() => startRound(context, summary.templateId));
   const isLibraryLocked =
     useAtomValue(lockedAreasAtom).includes("libraryEditing");
@@ -37,7 +39,11 @@ export default function SummaryScreen({
       }
     >
       <StatusBar style="light" />
-      <ScrollView tabIndex={0}>
+      {/* The gradient reaches the edges beside a notch. */}
+      <ScrollView
+        tabIndex={0}
+        style={{ marginLeft: -insets.left, marginRight: -insets.right }}
+      >
         <SummaryHeader summary={summary} />
         <View style={styles.content}>
           {summary.logErrorMessage !== null && (
@@ -73,9 +79,7 @@ export default function SummaryScreen({
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACING.md,
     padding: SPACING.md,
   },

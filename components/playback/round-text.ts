@@ -8,7 +8,6 @@ import { DEFAULT_DANCES } from "@/lib/dances/catalog";
 import type { RoundView } from "@/lib/playback/round-atoms";
 import type {
   DanceLengthMode,
-  Phase,
   PhaseKind,
   ScheduledDance,
 } from "@/lib/rounds/schedule";
@@ -45,7 +44,9 @@ export function formatScheduledDance(
   template: RoundTemplate,
 ): string {
   const { name } = DEFAULT_DANCES[dance.danceId];
-  return template.heatCount > 1 ? `${name}, heat ${dance.heatIndex + 1}` : name;
+  return template.heatCount > 1
+    ? `${name}, heat\u00a0${dance.heatIndex + 1}`
+    : name;
 }
 
 export function createRoundCaption({
@@ -57,6 +58,10 @@ export function createRoundCaption({
   if (phase.kind === "dance") {
     return createTrackCaption(track, notice, phase.dance.danceId);
   }
+  if (phase.kind === "wait") {
+    // The eyebrow already says "Up next".
+    return createTrackCaption(nextTrack, null, null);
+  }
   return (
     nextTrack && {
       title: nextTrack.title,
@@ -65,8 +70,11 @@ export function createRoundCaption({
   );
 }
 
-export function getSwipeText({ kind }: Phase): SwipeText | null {
-  if (kind === "wait") {
+export function getSwipeText({
+  phase: { kind },
+  notice,
+}: RoundView): SwipeText | null {
+  if (kind === "wait" || (kind === "dance" && notice === "noMusic")) {
     return null;
   }
   return kind === "dance"

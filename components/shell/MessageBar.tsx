@@ -11,7 +11,7 @@ import Touchable from "@/components/ui/Touchable";
 import { messageAtom } from "@/lib/messages";
 import {
   HEADER_HEIGHT,
-  MAX_CONTENT_WIDTH,
+  CENTERED_COLUMN,
   RADIUS,
   SPACING,
   TOUCH_TARGET_SIZE,
@@ -74,9 +74,7 @@ export default function MessageBar(): ReactNode {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.md,
   },
   bar: {

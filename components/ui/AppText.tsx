@@ -2,9 +2,12 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
-import { TEXT_VARIANTS, type ColorName, type TextVariant } from "@/lib/theme";
-
-const MAX_FONT_SCALE = 2;
+import {
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type ColorName,
+  type TextVariant,
+} from "@/lib/theme";
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
 import { IsInSheetContext } from "@/components/ui/sheet-state";
+import { MAX_FONT_SCALE } from "@/lib/theme";
 
 /** Inside a sheet, only the sheet's own input moves it above the keyboard. */
 export default function BaseTextInput({
@@ -16,7 +17,7 @@ export default function BaseTextInput({
     <Input
       cursorColor={colors.primary}
       placeholderTextColor={colors.textMuted}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}
     />

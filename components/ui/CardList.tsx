@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import RowGroupItem from "@/components/ui/RowGroupItem";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING } from "@/lib/theme";
 
 // FlashList would otherwise follow the top row to its index in a new order.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
@@ -62,9 +62,7 @@ function getItemId({ id }: { id: string }): string {
 const styles = StyleSheet.create({
   column: {
     flex: 1,
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
   },
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -1,10 +1,18 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/components/hooks/use-colors";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import FooterBar from "@/components/ui/FooterBar";
+
+/** In a shorter window, a footer above the keyboard would cover the focused field. */
+const MIN_HEIGHT_FOR_RAISED_FOOTER = 500;
 
 type ScreenProps = {
   /** The tab bar or the rail already covers one of the safe-area insets. */
@@ -25,6 +33,7 @@ export default function Screen({
 }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isWideLayout = useIsWideLayout();
   const bottomInset = isTab && !isWideLayout ? 0 : insets.bottom;
   const sideInsets = {
@@ -35,6 +44,7 @@ export default function Screen({
     // Android draws edge to edge, so it does not resize for the keyboard either.
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!footer || height >= MIN_HEIGHT_FOR_RAISED_FOOTER}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={{ height: insets.top, backgroundColor: statusBarColor }} />
@@ -48,19 +58,9 @@ export default function Screen({
         {children}
       </View>
       {Boolean(footer) && (
-        <View
-          style={[
-            styles.footer,
-            sideInsets,
-            {
-              paddingBottom: bottomInset,
-              backgroundColor: colors.surface,
-              borderColor: colors.border,
-            },
-          ]}
-        >
-          <View style={styles.footerContent}>{footer}</View>
-        </View>
+        <FooterBar style={[sideInsets, { paddingBottom: bottomInset }]}>
+          {footer}
+        </FooterBar>
       )}
     </KeyboardAvoidingView>
   );
@@ -68,14 +68,4 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { borderTopWidth: 1 },
-  footerContent: {
-    flexDirection: "row",
-    alignItems: "center",
-    alignSelf: "center",
-    gap: SPACING.md,
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
-    padding: SPACING.md,
-  },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
 
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING } from "@/lib/theme";
 
 type ScreenContentProps = Pick<
   ScrollViewProps,
@@ -27,9 +27,7 @@ export default function ScreenContent({
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACING.md,
     padding: SPACING.md,
     paddingBottom: SPACING.xl,

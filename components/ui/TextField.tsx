@@ -5,7 +5,7 @@ import { TextInput } from "react-native-paper";
 import { useColors } from "@/components/hooks/use-colors";
 import AppText from "@/components/ui/AppText";
 import BaseTextInput from "@/components/ui/BaseTextInput";
-import { RADIUS, SPACING } from "@/lib/theme";
+import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 
 export type TextFieldProps = Pick<
   TextInputProps,
@@ -41,7 +41,7 @@ export default function TextField({
         label={label}
         aria-label={label}
         error={hasError}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
         render={(props) => <BaseTextInput {...props} />}

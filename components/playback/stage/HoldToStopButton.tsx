@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
@@ -23,6 +24,8 @@ export default function HoldToStopButton({
     width: withTiming(isHeld ? "100%" : "0%", {
       duration: isHeld ? HOLD_DURATION_MS : TRANSITION_DURATION_MS,
       easing: Easing.linear,
+      // The fill shows how long to go on holding, so it must not jump to its end.
+      reduceMotion: ReduceMotion.Never,
     }),
   }));
 

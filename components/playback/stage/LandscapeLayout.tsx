@@ -33,10 +33,12 @@ export default function LandscapeLayout(slots: StageSlots): ReactNode {
         </View>
       </View>
       <View style={[styles.center, touchStyles.container]}>{slots.center}</View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, touchStyles.container]}>
         <View style={styles.sideControl}>{slots.stopControl}</View>
         {slots.pauseControls ?? (
-          <View style={styles.fill}>{slots.caption}</View>
+          <View style={[styles.caption, touchStyles.passive]}>
+            {slots.caption}
+          </View>
         )}
         <View style={styles.sideControl}>{slots.secondaryControl}</View>
       </View>
@@ -49,12 +51,16 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
   titleRow: { minHeight: "17%" },
   titleAside: { flex: 1, alignItems: "flex-end" },
-  center: { flex: 1, justifyContent: "center", paddingBottom: SPACING.md },
+  center: {
+    flex: 1,
+    justifyContent: "center",
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
   footer: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
     gap: SPACING.sm,
   },
+  caption: { flex: 1, justifyContent: "center" },
   sideControl: { minWidth: "22%" },
 });

@@ -7,7 +7,7 @@ import StageTitle from "@/components/playback/stage/StageTitle";
 import { touchStyles } from "@/components/playback/stage/touch-styles";
 import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import {
-  MAX_CONTENT_WIDTH,
+  CENTERED_COLUMN,
   SPACING,
   TEXT_VARIANTS,
   TOUCH_TARGET_SIZE,
@@ -17,7 +17,8 @@ const TITLE_FONT_SIZE = 64;
 const CENTER_GAP_FRACTION = 0.028;
 
 export default function PortraitLayout(slots: StageSlots): ReactNode {
-  const gap = useStageMetrics().windowHeight * CENTER_GAP_FRACTION;
+  const { windowHeight, controlSize } = useStageMetrics();
+  const gap = windowHeight * CENTER_GAP_FRACTION;
   return (
     <>
       <View style={[styles.header, touchStyles.container]}>
@@ -54,7 +55,7 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
         <View
           style={[
             styles.controls,
-            styles.hintRow,
+            { minHeight: controlSize },
             !slots.pauseControls && touchStyles.passive,
           ]}
         >
@@ -80,7 +81,7 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
   headerContent: { flex: 1, gap: SPACING.md },
-  headerRow: { flexDirection: "row", gap: SPACING.md },
+  headerRow: { flexDirection: "row", alignItems: "baseline", gap: SPACING.md },
   name: { flex: 1 },
   center: {
     flex: 1,
@@ -93,15 +94,9 @@ const styles = StyleSheet.create({
   eyebrow: { minHeight: TEXT_VARIANTS.label.lineHeight },
   caption: { minHeight: TOUCH_TARGET_SIZE },
   footer: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACING.sm,
   },
-  controls: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  hintRow: {
-    alignContent: "center",
-    minHeight: TOUCH_TARGET_SIZE + SPACING.xs,
-  },
-  hint: { flex: 1, textAlign: "center" },
+  controls: { flexDirection: "row", gap: SPACING.sm },
+  hint: { flex: 1, alignSelf: "center", textAlign: "center" },
 });

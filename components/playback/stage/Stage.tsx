@@ -8,6 +8,7 @@ import HoldToStopButton from "@/components/playback/stage/HoldToStopButton";
 import LandscapeLayout from "@/components/playback/stage/LandscapeLayout";
 import PortraitLayout from "@/components/playback/stage/PortraitLayout";
 import {
+  formatGestureHint,
   PAUSE_MESSAGES,
   type SwipeText,
 } from "@/components/playback/stage/stage-messages";
@@ -76,7 +77,7 @@ export default function Stage({
       <StatusBar style="light" />
       <StageBackground gradient={gradient} />
       <GestureSurface
-        isPaused={isPaused}
+        isPaused={gradient === "paused"}
         swipeLabel={swipeText?.actionLabel ?? null}
         onTap={onTap}
         onSwipeLeft={onSwipeLeft}
@@ -93,9 +94,7 @@ export default function Stage({
             )
           }
           caption={caption && <StageCaption {...caption} />}
-          hint={
-            swipeText && !isPaused ? `Tap to pause · ${swipeText.hint}` : null
-          }
+          hint={eyebrow === null ? formatGestureHint(swipeText) : null}
           pauseControls={isPaused ? props.pauseControls : null}
           stopControl={<HoldToStopButton onStop={onStop} />}
           rotateControl={

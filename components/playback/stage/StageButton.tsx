@@ -1,16 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import AppText from "@/components/ui/AppText";
+import StageText from "@/components/playback/stage/StageText";
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import Icon, { type IconName } from "@/components/ui/Icon";
 import Touchable, { type TouchableProps } from "@/components/ui/Touchable";
-import {
-  FONTS,
-  PLAYBACK_COLORS,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET_SIZE,
-} from "@/lib/theme";
+import { FONTS, PLAYBACK_COLORS, RADIUS, SPACING } from "@/lib/theme";
 
 type StageButtonProps = Omit<TouchableProps, "children" | "style"> & {
   label: string;
@@ -25,15 +20,22 @@ export default function StageButton({
   children,
   ...touchableProps
 }: StageButtonProps): ReactNode {
+  const { scale, controlSize } = useStageMetrics();
   return (
     <Touchable
       aria-label={label}
-      style={[stageControlStyles.control, styles.button]}
+      style={[
+        stageControlStyles.control,
+        styles.button,
+        { minHeight: controlSize, paddingHorizontal: SPACING.sm * scale },
+      ]}
       {...touchableProps}
     >
       {children}
-      <Icon name={icon} size={20} fixedColor={PLAYBACK_COLORS.text} />
-      <AppText style={stageControlStyles.label}>{label}</AppText>
+      <Icon name={icon} size={20 * scale} fixedColor={PLAYBACK_COLORS.text} />
+      <StageText variant="label" style={stageControlStyles.label}>
+        {label}
+      </StageText>
     </Touchable>
   );
 }
@@ -42,21 +44,19 @@ export const stageControlStyles = StyleSheet.create({
   control: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
     flexGrow: 1,
-    minHeight: TOUCH_TARGET_SIZE + SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: PLAYBACK_COLORS.control,
   },
   label: {
     flexShrink: 1,
-    color: PLAYBACK_COLORS.text,
+    paddingVertical: SPACING.xs,
     fontFamily: FONTS.bold,
-    fontSize: 14,
     textAlign: "center",
   },
 });
 
 const styles = StyleSheet.create({
-  button: { gap: SPACING.xs + 2, paddingHorizontal: SPACING.md },
+  // In a narrow row the label wraps, so that the controls stay on one line.
+  button: { flexShrink: 1, justifyContent: "center", gap: SPACING.xs },
 });

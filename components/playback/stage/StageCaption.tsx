@@ -24,7 +24,7 @@ export default function StageCaption({
       <StageText
         variant="secondary"
         color="textMuted"
-        numberOfLines={1}
+        numberOfLines={isWarning ? 2 : 1}
         style={styles.text}
       >
         {/* A no-break space keeps the height of an empty line. */}

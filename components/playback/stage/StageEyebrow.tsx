@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import StageText from "@/components/playback/stage/StageText";
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import { FONTS } from "@/lib/theme";
 
 type StageEyebrowProps = { text: string; color: "accent" | "textMuted" };
@@ -11,12 +12,13 @@ export default function StageEyebrow({
   text,
   color,
 }: StageEyebrowProps): ReactNode {
+  const textAlign = useStageMetrics().isLandscape ? "right" : "center";
   return (
     <StageText
       aria-live="polite"
       variant="label"
       color={color}
-      style={styles.text}
+      style={[styles.text, { textAlign }]}
     >
       {text}
     </StageText>
@@ -28,7 +30,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     fontFamily: FONTS.extraBold,
     letterSpacing: 1.4,
-    textAlign: "center",
     textTransform: "uppercase",
   },
 });

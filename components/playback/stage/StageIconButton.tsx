@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import Icon, { type IconName } from "@/components/ui/Icon";
 import Touchable, { type TouchableProps } from "@/components/ui/Touchable";
-import { PLAYBACK_COLORS, RADIUS, TOUCH_TARGET_SIZE } from "@/lib/theme";
+import { PLAYBACK_COLORS, RADIUS } from "@/lib/theme";
 
 type StageIconButtonProps = Omit<TouchableProps, "children"> & {
   label: string;
@@ -16,13 +17,18 @@ export default function StageIconButton({
   style,
   ...touchableProps
 }: StageIconButtonProps): ReactNode {
+  const { scale, controlSize } = useStageMetrics();
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, style]}
+      style={[
+        styles.button,
+        { width: controlSize, height: controlSize },
+        style,
+      ]}
       {...touchableProps}
     >
-      <Icon name={icon} fixedColor={PLAYBACK_COLORS.text} />
+      <Icon name={icon} size={20 * scale} fixedColor={PLAYBACK_COLORS.text} />
     </Touchable>
   );
 }
@@ -31,8 +37,6 @@ const styles = StyleSheet.create({
   button: {
     alignItems: "center",
     justifyContent: "center",
-    width: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
     borderRadius: RADIUS.card,
   },
 });

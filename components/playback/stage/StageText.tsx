@@ -12,14 +12,19 @@ type StageTextProps = Omit<AppTextProps, "color"> & {
 export default function StageText({
   variant = "body",
   color = "text",
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: StageTextProps): ReactNode {
-  const { scale } = useStageMetrics();
+  const { scale, maxFontScale } = useStageMetrics();
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (
     <AppText
       variant={variant}
+      maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier ?? maxFontScale,
+        maxFontScale,
+      )}
       style={[
         {
           color: PLAYBACK_COLORS[color],

@@ -4,7 +4,8 @@ import { View } from "react-native";
 
 import { stageControlStyles } from "@/components/playback/stage/StageButton";
 import StageIconButton from "@/components/playback/stage/StageIconButton";
-import AppText from "@/components/ui/AppText";
+import StageText from "@/components/playback/stage/StageText";
+import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import { DEFAULT_DANCES } from "@/lib/dances/catalog";
 import { formatTempo } from "@/lib/dances/tempo";
 import { formatSigned } from "@/lib/format";
@@ -24,6 +25,7 @@ export default function TempoControl({
   onStep,
 }: TempoControlProps): ReactNode {
   const { tempoUnit } = useAtomValue(settingsAtom);
+  const separator = useStageMetrics().isCompact ? "\n" : " · ";
   const dance = track.danceId && DEFAULT_DANCES[track.danceId];
   const tempo =
     track.bpm === null
@@ -34,9 +36,13 @@ export default function TempoControl({
       style={[stageControlStyles.control, { justifyContent: "space-between" }]}
     >
       <StageIconButton label="Slower" icon="minus" onPress={() => onStep(-1)} />
-      <AppText aria-live="polite" style={stageControlStyles.label}>
-        {`${tempo} · ${formatSigned((rate - 1) * 100)}%`}
-      </AppText>
+      <StageText
+        variant="label"
+        aria-live="polite"
+        style={stageControlStyles.label}
+      >
+        {`${tempo}${separator}${formatSigned((rate - 1) * 100)}%`}
+      </StageText>
       <StageIconButton label="Faster" icon="plus" onPress={() => onStep(1)} />
     </View>
   );

@@ -6,12 +6,15 @@ import type {
   PlaybackNotice,
 } from "@/lib/playback/playback-status";
 
+// The no-break spaces keep the instruction on one line.
+const RESUME_HINT = "Tap\u00a0to\u00a0resume";
+
 export const PAUSE_MESSAGES: Record<PauseReason, string> = {
-  user: "Paused · Tap to resume",
+  user: `Paused · ${RESUME_HINT}`,
   stopConfirmation: "Paused",
-  interruption: "Paused by a call or an audio change · Tap to resume",
-  playerError: "The track stopped playing · Tap to resume",
-  suspension: "Paused while the app was asleep · Tap to resume",
+  interruption: `Paused by a call or an audio change · ${RESUME_HINT}`,
+  playerError: `The track stopped playing · ${RESUME_HINT}`,
+  suspension: `Paused while the app was asleep · ${RESUME_HINT}`,
 };
 
 export function createTrackCaption(
@@ -48,3 +51,7 @@ export const TRACK_SWIPE_TEXT: SwipeText = {
   hint: "Swipe left for another track",
   actionLabel: "Another track",
 };
+
+export function formatGestureHint(swipeText: SwipeText | null): string {
+  return swipeText ? `Tap to pause · ${swipeText.hint}` : "Tap to pause";
+}

@@ -17,7 +17,7 @@ import Button from "@/components/ui/Button";
 import SectionLabel from "@/components/ui/SectionLabel";
 import type { DanceMusic } from "@/lib/rounds/dance-music";
 import { TEMPLATE_LIMITS } from "@/lib/rounds/template";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING } from "@/lib/theme";
 
 /** The drag gesture must lose to scrolling, except while a row is lifted. */
 const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
@@ -150,9 +150,7 @@ export default function DanceList({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.md,
   },
   header: { paddingTop: SPACING.md },

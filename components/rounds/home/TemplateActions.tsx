@@ -46,7 +46,12 @@ export default function TemplateActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  actions: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
   start: { flex: 1 },
   largeStart: { minHeight: LARGE_BUTTON_SIZE },
   largeIcon: { width: LARGE_BUTTON_SIZE, height: LARGE_BUTTON_SIZE },

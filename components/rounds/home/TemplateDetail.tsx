@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { useColors } from "@/components/hooks/use-colors";
 import TemplateActions from "@/components/rounds/home/TemplateActions";
 import TemplateFigures from "@/components/rounds/home/TemplateFigures";
 import type { TemplateCommands } from "@/components/rounds/home/use-template-commands";
@@ -9,6 +8,7 @@ import OptionGroupSummary from "@/components/rounds/OptionGroupSummary";
 import { useMusicAssessment } from "@/components/rounds/use-music-assessment";
 import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
+import FooterBar from "@/components/ui/FooterBar";
 import Row from "@/components/ui/Row";
 import ScreenContent from "@/components/ui/ScreenContent";
 import Section from "@/components/ui/Section";
@@ -19,7 +19,6 @@ import {
 } from "@/lib/rounds/dance-summary";
 import { OPTION_GROUP_NAMES } from "@/lib/rounds/option-summaries";
 import type { RoundTemplate } from "@/lib/rounds/template";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 
 type TemplateDetailProps = {
   template: RoundTemplate;
@@ -31,7 +30,6 @@ export default function TemplateDetail({
   template,
   commands,
 }: TemplateDetailProps): ReactNode {
-  const colors = useColors();
   const assessment = useMusicAssessment(template);
   return (
     <>
@@ -66,22 +64,13 @@ export default function TemplateDetail({
           ))}
         </Section>
       </ScreenContent>
-      <View
-        style={[
-          styles.footer,
-          { backgroundColor: colors.surface, borderColor: colors.border },
-        ]}
-      >
-        <View style={styles.actions}>
-          <TemplateActions template={template} commands={commands} isLarge />
-        </View>
-      </View>
+      <FooterBar>
+        <TemplateActions template={template} commands={commands} isLarge />
+      </FooterBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   length: { maxWidth: "35%", textAlign: "right" },
-  footer: { alignItems: "center", borderTopWidth: 1 },
-  actions: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, padding: SPACING.md },
 });
