@@ -25,7 +25,7 @@ async function skipDances(page: Page, danceCount: number) {
 }
 
 /** Runs the page's clock ahead until `text` appears. */
-async function advanceUntil(page: Page, text: string) {
+async function advanceUntil(page: Page, text: string | RegExp) {
   await expect(async () => {
     await page.clock.runFor(4000);
     await expect(page.getByText(text, { exact: true })).toBeVisible({
@@ -50,6 +50,22 @@ test("dance, pause and stop", async ({ page }) => {
   await captureScreen(page, "playback-paused");
   await holdStopButton(page);
   await captureScreen(page, "playback-stop");
+});
+
+test("pause by a call", async ({ page }) => {
+  // The preview's audio elements are not in the document, so each one listens.
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      addEventListener("interruption", () => this.pause());
+      return play.call(this);
+    };
+  });
+  await startRound(page, /Stamina, full length/);
+  await advanceUntil(page, /^1:5\d$/);
+  await page.evaluate(() => dispatchEvent(new Event("interruption")));
+  await expect(page.getByText(/Paused by a call/)).toBeVisible();
+  await captureScreen(page, "playback-interrupted");
 });
 
 test("break", async ({ page }) => {
@@ -101,6 +117,26 @@ test("endless player", async ({ page }) => {
   await clickButton(page, "Close");
   await clickButton(page, /^Viennese Waltz/);
   await captureScreen(page, "endless-playing");
+});
+
+test("ended single track", async ({ page }) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      this.currentTime = (this.duration || 1) - 1;
+      return play.call(this);
+    };
+  });
+  await openPreview(page, "samples");
+  await openTab(page, "Endless");
+  await clickButton(page, /Play one track/);
+  await page
+    .getByRole("dialog")
+    .getByText(/^Rumba · /)
+    .first()
+    .click();
+  await expect(page.getByText(/Tap to play again/)).toBeVisible();
+  await captureScreen(page, "endless-ended");
 });
 
 test("the countdown fills a landscape window", async ({ page }) => {

@@ -152,4 +152,8 @@ test("ten dances in six heats", async ({ page }) => {
   await clickButton(page, "Save");
   await expect(page.getByText(/10\sdances.*6\sheats/)).toBeVisible();
   await captureScreen(page, "rounds-full");
+
+  await clickButton(page, "Start");
+  await expect(page.getByRole("timer")).toBeVisible();
+  await captureScreen(page, "playback-full");
 });

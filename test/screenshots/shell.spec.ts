@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { openPreview, test } from "../e2e/preview";
+import { clickButton, openPreview, test } from "../e2e/preview";
 import { captureScreen } from "./capture";
 
 test("unknown link", async ({ page }) => {
@@ -19,4 +19,19 @@ test("database that cannot be opened", async ({ page, context }) => {
     secondPage.getByRole("button", { name: "Try again" }),
   ).toBeVisible();
   await captureScreen(secondPage, "launch-failure");
+});
+
+// On a page of its own, since React logs the caught error to the console.
+test("error boundary", async ({ context }) => {
+  const page = await context.newPage();
+  await openPreview(page, "fresh");
+  await page.evaluate(() => {
+    // The editor calls it to format its lengths.
+    String.prototype.padStart = () => {
+      throw new Error("Invalid length");
+    };
+  });
+  await clickButton(page, "Create round");
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await captureScreen(page, "error-boundary");
 });
