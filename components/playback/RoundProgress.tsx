@@ -18,6 +18,7 @@ export default function RoundProgress({
   const currentIndex = phase.dance.danceIndex;
   return (
     <View
+      accessible
       role="img"
       aria-label={`Dance ${currentIndex + 1} of ${template.danceIds.length}`}
       style={styles.segments}

@@ -44,6 +44,33 @@ describe("during a dance", () => {
     expect(getCountdownText()).toBe("0:55");
   });
 
+  it("suggests no swipe for a dance without music", async () => {
+    await startRoundFromHome({}, { tracks: [] });
+
+    expect(screen.getByText("Tap to pause")).toBeOnTheScreen();
+  });
+
+  it("pauses on VoiceOver's double tap", async () => {
+    await startRoundFromHome();
+    await advanceTime(2000);
+
+    fireEvent(
+      screen.getByRole("button", { name: "Pause" }),
+      "accessibilityTap",
+    );
+    await flushPendingWork();
+
+    expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
+  });
+
+  it("limits the font scale to what a small window fits", async () => {
+    await startRoundFromHome({}, { window: { width: 320, height: 568 } });
+
+    expect(
+      screen.getByText("Lakeside").props.maxFontSizeMultiplier,
+    ).toBeLessThan(1.2);
+  });
+
   it("ignores a swipe to the right", async () => {
     const { audioSystem } = await startRoundFromHome(
       {},
@@ -158,6 +185,21 @@ describe("during a break", () => {
 });
 
 describe("stopping", () => {
+  it.each(["accessibilityTap", "accessibilityAction"])(
+    "needs no hold with a screen reader's %s",
+    async (eventName) => {
+      await startRoundFromHome();
+
+      fireEvent(
+        screen.getByRole("button", { name: "Hold to stop" }),
+        eventName,
+      );
+      await flushPendingWork();
+
+      expect(screen.getByText("Stop this round?")).toBeOnTheScreen();
+    },
+  );
+
   it("is silent while the confirmation is open", async () => {
     const { audioSystem } = await startRoundFromHome();
 

@@ -31,13 +31,16 @@ export default function SummaryTrackRow({
 
   if (isReadOnly) {
     return (
-      <Row
-        isSingleLine
-        title={track.title}
-        subtitle={danceName}
-        leading={<DanceTile danceId={danceId} />}
-        trailing={<RatingStars rating={rating} size={20} />}
-      />
+      <View accessible>
+        {" "}
+        <Row
+          isSingleLine
+          title={track.title}
+          subtitle={danceName}
+          leading={<DanceTile danceId={danceId} />}
+          trailing={<RatingStars rating={rating} size={20} />}
+        />
+      </View>
     );
   }
   return (

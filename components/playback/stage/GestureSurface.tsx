@@ -24,6 +24,7 @@ export default function GestureSurface({
   onSwipeLeft,
 }: GestureSurfaceProps): ReactNode {
   const isViewRotated = useAtomValue(isViewRotatedAtom);
+  const tapLabel = isPaused ? "Resume" : "Pause";
   const tap = Gesture.Tap()
     .withTestId("playback-tap")
     .runOnJS(true)
@@ -63,14 +64,16 @@ export default function GestureSurface({
       <View
         accessible
         role="button"
-        aria-label={isPaused ? "Resume" : "Pause"}
+        aria-label={tapLabel}
         accessibilityActions={[
-          { name: "activate" },
+          { name: "activate", label: tapLabel },
           ...(swipeLabel === null
             ? []
             : [{ name: "swipe", label: swipeLabel }]),
         ]}
         onAccessibilityAction={runAccessibilityAction}
+        // VoiceOver's double tap does not run the "activate" action.
+        onAccessibilityTap={onTap}
         onMagicTap={onTap}
         style={StyleSheet.absoluteFill}
       />

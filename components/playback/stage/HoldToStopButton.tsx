@@ -45,6 +45,8 @@ export default function HoldToStopButton({
       onLongPress={completeHold}
       accessibilityActions={[{ name: "activate", label: "Stop" }]}
       onAccessibilityAction={completeHold}
+      // VoiceOver's double tap would otherwise be a press that is too short.
+      onAccessibilityTap={completeHold}
     >
       <Animated.View style={[styles.fill, fillStyle]} />
     </StageButton>
