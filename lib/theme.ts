@@ -154,7 +154,10 @@ export const TOUCH_TARGET_SIZE = 48;
 export const HEADER_HEIGHT = 64;
 export const MAX_CONTENT_WIDTH = 640;
 export const MAX_FONT_SCALE = 2;
+/** For bars that do not scroll, which would otherwise crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
+export const SHORT_LAYOUT_MAX_HEIGHT = 500;
 export const DISABLED_OPACITY = 0.4;
 export const TRANSITION_DURATION_MS = 200;
 

@@ -58,7 +58,7 @@ function EndlessStage({ view }: { view: EndlessView }): ReactNode {
       eyebrow={hasEnded ? "Ended · Tap to play again" : null}
       title={danceId === null ? "Now playing" : DEFAULT_DANCES[danceId].name}
       center={<RemainingTime isDimmed={hasEnded || pauseReason !== null} />}
-      footnote={<StageFootnote label="left in this track" />}
+      footnote={!hasEnded && <StageFootnote label="Left in this track" />}
       caption={createTrackCaption(
         track,
         notice,

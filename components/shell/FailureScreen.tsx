@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Screen from "@/components/ui/Screen";
 import StateView from "@/components/ui/StateView";
@@ -18,8 +19,13 @@ export default function FailureScreen({
         artwork="alert-circle-outline"
         tone="error"
         title={title}
-        message={`${describeError(error)}\n\nYour music and rounds have not been changed.`}
+        message="Your music and rounds have not been changed."
       >
+        <Banner
+          tone="neutral"
+          icon="information-outline"
+          text={describeError(error)}
+        />
         <Button label="Try again" onPress={onRetry} />
       </StateView>
     </Screen>

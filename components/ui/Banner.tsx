@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
 import AppText from "@/components/ui/AppText";
@@ -7,6 +7,9 @@ import Icon, { type IconName } from "@/components/ui/Icon";
 import { TONES, type Tone } from "@/components/ui/tones";
 import Touchable from "@/components/ui/Touchable";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/lib/theme";
+
+/** The action moves below text that would get less, at a font scale of 1. */
+const MIN_TEXT_WIDTH = 120;
 
 type BannerProps = {
   text: string;
@@ -22,20 +25,27 @@ export default function Banner({
   action,
 }: BannerProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { content, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={18} color={content} />
-      <AppText variant="label" color={content} style={styles.text}>
-        {text}
-      </AppText>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={content} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText
+          variant="label"
+          color={content}
+          style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+        >
+          {text}
+        </AppText>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" color={content} style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -47,7 +57,14 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.tile,
   },
-  text: { flex: 1, padding: SPACING.sm },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  text: { flexGrow: 1, flexShrink: 1, padding: SPACING.sm },
   action: {
     justifyContent: "center",
     minHeight: TOUCH_TARGET_SIZE,

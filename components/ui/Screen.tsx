@@ -1,18 +1,11 @@
 import type { ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/components/hooks/use-colors";
+import { useIsShortLayout } from "@/components/hooks/use-is-short-layout";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import FooterBar from "@/components/ui/FooterBar";
-
-/** In a shorter window, a footer above the keyboard would cover the focused field. */
-const MIN_HEIGHT_FOR_RAISED_FOOTER = 500;
 
 type ScreenProps = {
   /** The tab bar or the rail already covers one of the safe-area insets. */
@@ -33,7 +26,7 @@ export default function Screen({
 }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const isShortLayout = useIsShortLayout();
   const isWideLayout = useIsWideLayout();
   const bottomInset = isTab && !isWideLayout ? 0 : insets.bottom;
   const sideInsets = {
@@ -44,7 +37,8 @@ export default function Screen({
     // Android draws edge to edge, so it does not resize for the keyboard either.
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!footer || height >= MIN_HEIGHT_FOR_RAISED_FOOTER}
+      // In a short window, a raised footer would cover the focused field.
+      enabled={!(footer && isShortLayout)}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <View style={{ height: insets.top, backgroundColor: statusBarColor }} />

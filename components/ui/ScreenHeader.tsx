@@ -6,7 +6,7 @@ import AppText from "@/components/ui/AppText";
 import IconButton from "@/components/ui/IconButton";
 import Logo from "@/components/ui/Logo";
 import { navigateBack } from "@/components/ui/navigate-back";
-import { HEADER_HEIGHT, SPACING } from "@/lib/theme";
+import { MAX_BAR_FONT_SCALE, HEADER_HEIGHT, SPACING } from "@/lib/theme";
 
 type ScreenHeaderProps = {
   title: string;
@@ -42,7 +42,7 @@ export default function ScreenHeader({
         role="heading"
         variant="screenTitle"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}

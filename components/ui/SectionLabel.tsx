@@ -21,6 +21,11 @@ export default function SectionLabel({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.xs },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingLeft: SPACING.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
 });

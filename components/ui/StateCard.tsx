@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
+import { useIsShortLayout } from "@/components/hooks/use-is-short-layout";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
 import Icon, { type IconName } from "@/components/ui/Icon";
@@ -29,20 +30,24 @@ export default function StateCard({
   message,
   children,
 }: StateCardProps): ReactNode {
+  const isShortLayout = useIsShortLayout();
+  const textStyle = !isShortLayout && styles.centeredText;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isShortLayout && styles.shortCard]}>
       <View style={styles.artwork}>
         <Artwork artwork={artwork} tone={tone} />
       </View>
-      <AppText role="heading" variant="screenTitle" style={styles.text}>
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText color="textMuted" style={styles.text}>
-          {message}
+      <View style={[styles.content, isShortLayout && styles.shortContent]}>
+        <AppText role="heading" variant="screenTitle" style={textStyle}>
+          {title}
         </AppText>
-      )}
-      {children !== undefined && <View style={styles.actions}>{children}</View>}
+        {message !== undefined && (
+          <AppText color="textMuted" style={textStyle}>
+            {message}
+          </AppText>
+        )}
+        {Boolean(children) && <View style={styles.actions}>{children}</View>}
+      </View>
     </Card>
   );
 }
@@ -85,6 +90,16 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     gap: SPACING.sm,
   },
+  // With the artwork beside the text, the first button shows without scrolling.
+  shortCard: {
+    flexDirection: "row",
+    alignItems: "center",
+    maxWidth: 520,
+    padding: SPACING.lg,
+    gap: SPACING.lg,
+  },
+  content: { gap: SPACING.sm },
+  shortContent: { flex: 1, gap: SPACING.xs },
   artwork: { alignItems: "center", paddingVertical: SPACING.sm },
   iconCircle: {
     alignItems: "center",
@@ -93,6 +108,6 @@ const styles = StyleSheet.create({
     height: ARTWORK_SIZE,
     borderRadius: RADIUS.pill,
   },
-  text: { textAlign: "center" },
+  centeredText: { textAlign: "center" },
   actions: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

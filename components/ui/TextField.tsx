@@ -7,6 +7,9 @@ import AppText from "@/components/ui/AppText";
 import BaseTextInput from "@/components/ui/BaseTextInput";
 import { MAX_FONT_SCALE, RADIUS, SPACING } from "@/lib/theme";
 
+/** Paper clips a larger floating label. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 export type TextFieldProps = Pick<
   TextInputProps,
   | "autoCapitalize"
@@ -41,10 +44,12 @@ export default function TextField({
         label={label}
         aria-label={label}
         error={hasError}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         outlineStyle={styles.outline}
         style={{ backgroundColor: colors.surface }}
-        render={(props) => <BaseTextInput {...props} />}
+        render={(props) => (
+          <BaseTextInput {...props} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+        )}
         {...inputProps}
       />
       {(hasError || hint !== undefined) && (

@@ -20,6 +20,8 @@ export async function captureScreen(page: Page, name: string) {
   const initialViewport = page.viewportSize();
   await page.mouse.move(0, 0);
   await page.evaluate(axeCore.source);
+  // A resize would cut off a scroll that is still in progress.
+  await waitForStablePage(page);
   for (const size of sizes) {
     const [width, height] = size.split("x").map(Number);
     await page.setViewportSize({ width, height });

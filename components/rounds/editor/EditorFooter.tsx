@@ -12,7 +12,7 @@ import {
   formatNoMusicWarning,
   formatTotalTime,
 } from "@/lib/rounds/template-summary";
-import type { ColorName } from "@/lib/theme";
+import { MAX_BAR_FONT_SCALE, type ColorName } from "@/lib/theme";
 
 /** The other fields' controls cannot hold an invalid value. */
 const FIELD_LABELS = [
@@ -38,11 +38,15 @@ export default function EditorFooter({
   return (
     <>
       <View style={styles.summary}>
-        <AppText variant="rowTitle">{`${formatTotalTime(template)} ${describeTotalTimeScope(template)}`}</AppText>
+        <AppText
+          variant="rowTitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >{`${formatTotalTime(template)} ${describeTotalTimeScope(template)}`}</AppText>
         <AppText
           variant="secondary"
           color={status.color}
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           aria-live="polite"
         >
           {status.text}

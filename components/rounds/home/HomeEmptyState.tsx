@@ -21,11 +21,7 @@ export default function HomeEmptyState({
     >
       <Button label="Create round" onPress={onCreate} />
       {isLibraryEmpty && (
-        <Button
-          label="Set up music"
-          variant="text"
-          onPress={() => openImport.run()}
-        />
+        <Button label="Set up music" variant="text" onPress={openImport.run} />
       )}
     </StateView>
   );

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
+import { useImport } from "@/components/import/use-import";
 import Banner from "@/components/ui/Banner";
 import {
   ensureLibraryLoaded,
@@ -15,6 +15,7 @@ export default function LibraryNotice(): ReactNode {
   const hasFailed = useAtomValue(libraryStatusAtom).state === "failed";
   const isLibraryEmpty = useAtomValue(isLibraryEmptyAtom);
   const reload = useAction(ensureLibraryLoaded);
+  const openImport = useImport();
   if (hasFailed) {
     return (
       <Banner
@@ -33,7 +34,7 @@ export default function LibraryNotice(): ReactNode {
         text="Your rounds need music."
         action={{
           label: "Set up music",
-          onPress: () => router.navigate("/library"),
+          onPress: openImport.run,
         }}
       />
     )

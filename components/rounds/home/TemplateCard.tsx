@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: SPACING.sm,
   },
-  styleName: { flexGrow: 1, flexBasis: "40%" },
+  styleName: { flexGrow: 1, flexShrink: 1 },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   // A thicker border on the card itself would shift its content.
   outline: {

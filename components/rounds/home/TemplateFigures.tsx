@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
+import Statistics from "@/components/ui/Statistics";
 import { STYLE_NAMES } from "@/lib/dances/catalog";
 import { formatDuration } from "@/lib/format";
 import {
@@ -31,35 +32,26 @@ export default function TemplateFigures({
           {template.name}
         </AppText>
       </View>
-      <View style={styles.figures}>
-        <Figure
-          value={formatDuration(totalSec)}
-          label={describeTotalTimeScope(template)}
-        />
-        <Figure
-          value={String(roundCount)}
-          label={roundCount === 1 ? "round" : "rounds"}
-        />
-        <Figure
-          value={competitionMode ? "Manual" : formatDuration(breakLengthSec)}
-          label="breaks"
-        />
-      </View>
+      <Statistics
+        items={[
+          {
+            value: formatDuration(totalSec),
+            label: describeTotalTimeScope(template),
+          },
+          {
+            value: String(roundCount),
+            label: roundCount === 1 ? "round" : "rounds",
+          },
+          {
+            value: competitionMode ? "Manual" : formatDuration(breakLengthSec),
+            label: "breaks",
+          },
+        ]}
+      />
     </Card>
-  );
-}
-
-function Figure({ value, label }: { value: string; label: string }): ReactNode {
-  return (
-    <View accessible style={styles.figure}>
-      <AppText variant="largeNumber">{value}</AppText>
-      <AppText variant="secondary">{label}</AppText>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
-  figures: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  figure: { flexGrow: 1 },
 });
