@@ -14,12 +14,12 @@ export default function StartNextDanceButton({
 }: {
   onPress(): void;
 }): ReactNode {
-  const { scale } = useStageMetrics();
+  const { scale, sizeRatio } = useStageMetrics();
   return (
     <Touchable
       aria-label={LABEL}
       onPress={onPress}
-      style={[styles.button, { height: 190 * scale }]}
+      style={[styles.button, { height: 190 * sizeRatio }]}
     >
       <Icon
         name="play"

@@ -26,7 +26,7 @@ test("error boundary", async ({ context }) => {
   const page = await context.newPage();
   await openPreview(page, "fresh");
   await page.evaluate(() => {
-    // The editor calls it to format its lengths.
+    // eslint-disable-next-line no-extend-native -- It makes the editor throw while it formats its lengths.
     String.prototype.padStart = () => {
       throw new Error("Invalid length");
     };

@@ -6,12 +6,7 @@ import StageText from "@/components/playback/stage/StageText";
 import StageTitle from "@/components/playback/stage/StageTitle";
 import { touchStyles } from "@/components/playback/stage/touch-styles";
 import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
-import {
-  CENTERED_COLUMN,
-  SPACING,
-  TEXT_VARIANTS,
-  TOUCH_TARGET_SIZE,
-} from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING, TEXT_VARIANTS } from "@/lib/theme";
 
 const TITLE_FONT_SIZE = 64;
 const CENTER_GAP_FRACTION = 0.028;
@@ -49,7 +44,7 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
         <View style={touchStyles.passive}>{slots.footnote}</View>
       </View>
       <View style={[styles.footer, touchStyles.container]}>
-        <View style={[styles.caption, touchStyles.passive]}>
+        <View style={[touchStyles.passive, { minHeight: controlSize }]}>
           {slots.caption}
         </View>
         <View
@@ -92,7 +87,6 @@ const styles = StyleSheet.create({
   heading: { alignItems: "center" },
   // Empty slots keep their height, so that the countdown does not jump.
   eyebrow: { minHeight: TEXT_VARIANTS.label.lineHeight },
-  caption: { minHeight: TOUCH_TARGET_SIZE },
   footer: {
     ...CENTERED_COLUMN,
     gap: SPACING.sm,
