@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
 import { Star, STAR_VALUES } from "@/components/ui/RatingStars";
 import Touchable from "@/components/ui/Touchable";
 import { formatCount } from "@/lib/format";
@@ -18,6 +19,14 @@ export default function RatingInput({
   rating,
   onChange,
 }: RatingInputProps): ReactNode {
+  const isDoubleTap = useDoubleTapCheck();
+
+  function selectStar(value: number): void {
+    if (!isDoubleTap(value)) {
+      onChange(value === rating ? 0 : value);
+    }
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.stars}>
       {STAR_VALUES.map((value) => (
@@ -26,7 +35,7 @@ export default function RatingInput({
           role="radio"
           aria-label={formatCount(value, "star")}
           aria-checked={value === rating}
-          onPress={() => onChange(value === rating ? 0 : value)}
+          onPress={() => selectStar(value)}
           style={styles.star}
         >
           <Star isFilled={value <= rating} size={30} />

@@ -8,6 +8,10 @@ export const TEMPO_UNITS = ["beats", "bars"] as const;
 
 export type TempoUnit = (typeof TEMPO_UNITS)[number];
 
+export function isValidBpm(bpm: number): boolean {
+  return bpm >= MIN_BPM && bpm <= MAX_BPM;
+}
+
 export function convertToBarsPerMinute(bpm: number, dance: Dance): number {
   return bpm / dance.beatsPerBar;
 }

@@ -2,6 +2,7 @@ import type { AppContext } from "@/lib/app-context";
 import type { Dance, DanceId } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
 import { deriveTempo } from "@/lib/dances/recognition/derive-tempo";
+import { isValidBpm } from "@/lib/dances/tempo";
 import { UserFacingError } from "@/lib/errors";
 import {
   getDefaultSkipStartSec,
@@ -10,7 +11,7 @@ import {
   type Track,
 } from "@/lib/library/track";
 import { updateTracks } from "@/lib/library/track-store";
-import { isValidBpm, TEMPO_RANGE_MESSAGE } from "@/lib/library/typed-tempo";
+import { TEMPO_RANGE_MESSAGE } from "@/lib/library/typed-tempo";
 import { requireUnlock } from "@/lib/lock/lock-guard";
 import { roundToDecimals } from "@/lib/math";
 

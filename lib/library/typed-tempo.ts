@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Dance } from "@/lib/dances/catalog";
-import { MAX_BPM, MIN_BPM } from "@/lib/dances/tempo";
+import { isValidBpm, MAX_BPM, MIN_BPM } from "@/lib/dances/tempo";
 import { roundToDecimals } from "@/lib/math";
 
 export type TypedTempo = {
@@ -13,10 +13,6 @@ export type TypedTempo = {
 const TEMPO_PATTERN = /^(\d+(?:[.,]\d*)?)\s*(?:(bars?|mpm)|bpm)?$/;
 
 export const TEMPO_RANGE_MESSAGE = `Enter a tempo from ${MIN_BPM} to ${MAX_BPM} BPM.`;
-
-export function isValidBpm(bpm: number): boolean {
-  return bpm >= MIN_BPM && bpm <= MAX_BPM;
-}
 
 /** Parses "102", "87,5", "120 BPM" or "29 bars" for a track of `dance`. */
 export function createTypedTempoSchema(

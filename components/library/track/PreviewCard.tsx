@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
 import { useAppContext } from "@/components/hooks/use-app-context";
+import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
 import PreviewSeekBar from "@/components/library/track/PreviewSeekBar";
 import AppText from "@/components/ui/AppText";
 import Card from "@/components/ui/Card";
@@ -26,6 +27,18 @@ export default function PreviewCard({ track }: { track: Track }): ReactNode {
   const isPreviewed = preview?.trackId === track.id;
   const isPlaying = isPreviewed && preview.isPlaying;
   const play = useAction(() => playPreview(context, track.id));
+  const isDoubleTap = useDoubleTapCheck();
+
+  function togglePreview(): void {
+    if (isDoubleTap()) {
+      return;
+    }
+    if (isPlaying) {
+      pausePreview(context);
+    } else {
+      play.run();
+    }
+  }
 
   useFocusEffect(
     useCallback(
@@ -57,7 +70,7 @@ export default function PreviewCard({ track }: { track: Track }): ReactNode {
           icon={isPlaying ? "pause" : "play"}
           label={isPlaying ? "Pause preview" : "Play preview"}
           variant="primary"
-          onPress={isPlaying ? () => pausePreview(context) : play.run}
+          onPress={togglePreview}
           style={styles.playButton}
         />
       </View>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
+import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
 import TapTempoPad from "@/components/library/track/TapTempoPad";
 import TempoReadout from "@/components/library/track/TempoReadout";
 import TypeTempoSheet from "@/components/library/track/TypeTempoSheet";
@@ -12,9 +13,9 @@ import Banner from "@/components/ui/Banner";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import { dancesAtom } from "@/lib/dances/dance-store";
+import { isValidBpm } from "@/lib/dances/tempo";
 import { needsTempoReview, type Track } from "@/lib/library/track";
 import { confirmTempo, setTempo } from "@/lib/library/track-edits";
-import { isValidBpm } from "@/lib/library/typed-tempo";
 import { SPACING } from "@/lib/theme";
 
 const SOURCE_LABELS: Record<Exclude<Track["bpmSource"], "none">, string> = {
@@ -34,6 +35,7 @@ export default function TempoCard({ track }: { track: Track }): ReactNode {
   const dance = track.danceId && dances[track.danceId];
   const needsReview = needsTempoReview(track, dances);
   const [isTyping, setIsTyping] = useState(false);
+  const isDoubleTap = useDoubleTapCheck();
   const confirm = useAction((context) => confirmTempo(context, track.id));
   const save = useAction((context, bpm: number) =>
     setTempo(context, track.id, bpm, "manual"),
@@ -71,7 +73,11 @@ export default function TempoCard({ track }: { track: Track }): ReactNode {
               accessibilityLabel={`${label} tempo`}
               variant="outlined"
               isDisabled={!isValidBpm(scaledBpm)}
-              onPress={() => save.run(scaledBpm)}
+              onPress={() => {
+                if (!isDoubleTap(factor)) {
+                  save.run(scaledBpm);
+                }
+              }}
               style={styles.button}
             />
           );

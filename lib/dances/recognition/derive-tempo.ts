@@ -6,16 +6,12 @@ import {
   type TempoMarker,
 } from "@/lib/dances/recognition/stated-tempo";
 import { parseFields } from "@/lib/dances/recognition/terms";
-import { MAX_BPM, MIN_BPM } from "@/lib/dances/tempo";
+import { isValidBpm, MAX_BPM } from "@/lib/dances/tempo";
 import { getFileStem } from "@/lib/file-name";
 import type { Track } from "@/lib/library/track";
 import { roundToDecimals } from "@/lib/math";
 
 export type TempoEvidence = Pick<Track, "sourcePath" | "title" | "taggedTempo">;
-
-function isStorableBpm(bpm: number | null): bpm is number {
-  return bpm !== null && bpm >= MIN_BPM && bpm <= MAX_BPM;
-}
 
 /** Without a dance the meter is unknown, so bars in a name cannot be used. */
 function selectBpmWithoutDance(
@@ -43,5 +39,5 @@ export function deriveTempo(
   const bpm = dance
     ? selectStatedBpm(markers, taggedTempo, dance)
     : selectBpmWithoutDance(markers, taggedTempo);
-  return isStorableBpm(bpm) ? roundToDecimals(bpm, 2) : null;
+  return bpm !== null && isValidBpm(bpm) ? roundToDecimals(bpm, 2) : null;
 }
