@@ -169,7 +169,7 @@ export type Clock = {
    * the app is in the background.
    */
   startInterval(callback: () => void, intervalMs: number): () => void;
-  /** Resolves after pending input and rendering have had a turn. */
+  /** Resolves after pending input and rendering have been processed. */
   yieldToEventLoop(): Promise<void>;
 };
 

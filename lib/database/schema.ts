@@ -115,7 +115,7 @@ export const logEntriesTable = sqliteTable(
   (table) => [index("log_entries_started_at").on(table.startedAt)],
 );
 
-/** Single JSON values: the settings and the installation id. */
+/** Single JSON values by key, such as the settings. */
 export const propertiesTable = sqliteTable("properties", {
   key: text().primaryKey(),
   value: text({ mode: "json" }).notNull(),

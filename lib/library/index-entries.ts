@@ -11,7 +11,7 @@ type IndexedFields = Pick<
   "id" | "title" | "artist" | "album" | "genre" | "importedAt"
 >;
 
-/** The fields of a track that edits leave alone, and the keys made of them. */
+/** The fields of a track that no edit changes, and the keys derived from them. */
 export type IndexEntry = IndexedFields & {
   searchText: string;
   titleSortKey: string;

@@ -7,7 +7,7 @@ import type { Transaction } from "@/lib/database/database";
 import { playlistsTable, playlistTracksTable } from "@/lib/database/schema";
 import { replaceTrackIds, selectTrackIds } from "@/lib/database/track-lists";
 
-export const MAX_PLAYLIST_NAME_LENGTH = 60;
+const MAX_PLAYLIST_NAME_LENGTH = 60;
 
 export const playlistSchema = z.object({
   id: z.string().min(1),

@@ -24,7 +24,7 @@ export const STATUS_PREDICATES: Record<
  * Whether the user still has to choose or confirm the dance. A track that the
  * user gave no dance, such as an announcement, is settled.
  */
-export function needsDanceDecision(track: Track): boolean {
+function needsDanceDecision(track: Track): boolean {
   return (
     track.needsDanceReview ||
     (track.danceId === null && !track.editedFields.includes("danceId"))

@@ -17,7 +17,7 @@ export const MAX_ANALYZED_DURATION_SEC = 15 * 60;
 const DEFAULT_SKIP_START_SEC = 8;
 export const MAX_UNREVIEWED_TEMPO_DEVIATION = 0.08;
 
-export const EDITABLE_FIELDS = [
+const EDITABLE_FIELDS = [
   "danceId",
   "bpm",
   "rating",

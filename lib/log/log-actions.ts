@@ -3,7 +3,7 @@ import { eq, type SQL } from "drizzle-orm";
 import type { AppContext } from "@/lib/app-context";
 import { logEntriesTable } from "@/lib/database/schema";
 import { requireUnlock } from "@/lib/lock/lock-guard";
-import { logRevisionAtom } from "@/lib/log/log-store";
+import { publishLogChange } from "@/lib/log/log-store";
 
 export function deleteLogEntry(
   context: AppContext,
@@ -21,8 +21,8 @@ async function deleteMatchingEntries(
   condition: SQL | undefined,
 ): Promise<void> {
   await requireUnlock(context, "settings");
-  await context.database.runQuery((orm) =>
-    orm.delete(logEntriesTable).where(condition),
-  );
-  context.store.set(logRevisionAtom, (revision) => revision + 1);
+  await context.database.runTransaction(async ({ orm, onCommit }) => {
+    await orm.delete(logEntriesTable).where(condition);
+    onCommit(() => publishLogChange(context.store));
+  });
 }

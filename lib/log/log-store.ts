@@ -17,7 +17,11 @@ export async function writeLogEntries(
   entries: readonly LogEntry[],
 ): Promise<void> {
   await upsertRows(orm, logEntriesTable, entries);
-  onCommit(() => store.set(logRevisionAtom, (revision) => revision + 1));
+  onCommit(() => publishLogChange(store));
+}
+
+export function publishLogChange(store: AppStore): void {
+  store.set(logRevisionAtom, (revision) => revision + 1);
 }
 
 export async function readLatestLogEntry({

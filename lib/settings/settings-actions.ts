@@ -1,8 +1,9 @@
 import type { AppContext } from "@/lib/app-context";
 import { DANCE_IDS, DEFAULT_DANCES, type DanceId } from "@/lib/dances/catalog";
 import { writeTargetBpm } from "@/lib/dances/dance-store";
+import { isValidBpm } from "@/lib/dances/tempo";
 import { UserFacingError } from "@/lib/errors";
-import { isValidBpm, TEMPO_RANGE_MESSAGE } from "@/lib/library/typed-tempo";
+import { TEMPO_RANGE_MESSAGE } from "@/lib/library/typed-tempo";
 import { requireUnlock } from "@/lib/lock/lock-guard";
 import { writeSettings, type Settings } from "@/lib/settings/settings-store";
 

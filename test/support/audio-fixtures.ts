@@ -1,10 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-export const AUDIO_FIXTURE_DIRECTORY = path.join(
-  __dirname,
-  "../fixtures/audio",
-);
+const AUDIO_FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures/audio");
 
 /** Reads a file that scripts/generate-audio-fixtures.ts has written. */
 export function readAudioFixture(fileName: string) {

@@ -5,6 +5,7 @@ import {
   MAX_DIRECTORY_DEPTH,
   type Rejection,
 } from "@/lib/library/import/rejection";
+import { compareKeys } from "@/lib/library/search-text";
 import type { SourceDirectory, SourceEntry, SourceFile } from "@/lib/services";
 
 export const MAX_IMPORT_FILE_COUNT = 20_000;
@@ -39,10 +40,7 @@ async function listImportableEntries(
   return entries
     .filter((entry) => !isSkipped(entry))
     .map((entry) => ({ entry, stem: getFileStem(entry.name) }))
-    .sort(
-      (first, second) =>
-        Number(first.stem > second.stem) - Number(first.stem < second.stem),
-    )
+    .sort((first, second) => compareKeys(first.stem, second.stem))
     .map(({ entry }) => entry);
 }
 
