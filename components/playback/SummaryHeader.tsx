@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsShortLayout } from "@/components/hooks/use-is-short-layout";
 import GradientFill from "@/components/playback/stage/GradientFill";
 import StageText from "@/components/playback/stage/StageText";
 import StageTitle from "@/components/playback/stage/StageTitle";
@@ -21,6 +22,7 @@ export default function SummaryHeader({
   summary: RoundSummary;
 }): ReactNode {
   const { danceCount, dancedSec, totalSec, templateName } = summary;
+  const isShortLayout = useIsShortLayout();
   const { scale } = useStageMetrics();
   return (
     <View
@@ -30,11 +32,13 @@ export default function SummaryHeader({
       ]}
     >
       <GradientFill gradient="dance" />
-      <Icon
-        name="trophy"
-        size={56 * scale}
-        fixedColor={PLAYBACK_COLORS.accent}
-      />
+      {!isShortLayout && (
+        <Icon
+          name="trophy"
+          size={56 * scale}
+          fixedColor={PLAYBACK_COLORS.accent}
+        />
+      )}
       <StageTitle text="Final complete" baseFontSize={48} />
       <StageText color="textMuted" style={styles.centered}>
         {templateName}

@@ -47,7 +47,7 @@ export default function SummaryTrackRow({
     <View style={styles.row}>
       <DanceTile danceId={danceId} />
       <View style={styles.content}>
-        <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
+        <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
           {track.title}
           <AppText variant="secondary">{`  ${danceName}`}</AppText>
         </AppText>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: SPACING.md,
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   // On a phone the stars wrap below the title, which keeps them large enough to tap.
   content: {
@@ -75,5 +75,10 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
   },
-  title: { flexGrow: 1, flexBasis: 240, paddingHorizontal: SPACING.md },
+  title: {
+    flexGrow: 1,
+    flexBasis: 240,
+    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
 });

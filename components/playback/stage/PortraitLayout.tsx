@@ -16,25 +16,29 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
   const gap = windowHeight * CENTER_GAP_FRACTION;
   return (
     <>
-      <View style={[styles.header, touchStyles.container]}>
-        <View style={[styles.headerContent, touchStyles.passive]}>
-          <View style={styles.headerRow}>
-            <StageText
-              variant="label"
-              color="textMuted"
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {slots.name}
-            </StageText>
-            <StageText variant="label" maxFontSizeMultiplier={1.3}>
-              {slots.status}
-            </StageText>
-          </View>
-          {slots.progress}
+      <View
+        style={[
+          styles.header,
+          touchStyles.container,
+          { minHeight: controlSize },
+        ]}
+      >
+        <View style={[styles.headerText, touchStyles.passive]}>
+          <StageText
+            variant="label"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {slots.name}
+          </StageText>
+          <StageText variant="label" maxFontSizeMultiplier={1.3}>
+            {slots.status}
+          </StageText>
         </View>
         {slots.rotateControl}
       </View>
+      <View style={touchStyles.passive}>{slots.progress}</View>
       <View style={[styles.center, touchStyles.container, { gap }]}>
         <View style={[styles.heading, touchStyles.passive, { gap }]}>
           <View style={styles.eyebrow}>{slots.eyebrow}</View>
@@ -74,9 +78,17 @@ export default function PortraitLayout(slots: StageSlots): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-  headerContent: { flex: 1, gap: SPACING.md },
-  headerRow: { flexDirection: "row", alignItems: "baseline", gap: SPACING.md },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: -SPACING.md,
+  },
+  headerText: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "baseline",
+    gap: SPACING.md,
+  },
   name: { flex: 1 },
   center: {
     flex: 1,

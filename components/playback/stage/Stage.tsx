@@ -24,8 +24,8 @@ import { useStageMetrics } from "@/components/playback/stage/use-stage-metrics";
 import { useViewRotation } from "@/components/playback/stage/use-view-rotation";
 import type { PauseReason } from "@/lib/playback/playback-status";
 import {
-  PLAYBACK_COLORS,
   PLAYBACK_GRADIENTS,
+  SPACING,
   type PlaybackGradient,
 } from "@/lib/theme";
 
@@ -116,5 +116,6 @@ export default function Stage({
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
   content: { flex: 1 },
-  rotateButton: { backgroundColor: PLAYBACK_COLORS.control },
+  // Aligns the icon, not its touch target, with the edge of the content.
+  rotateButton: { marginRight: -SPACING.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import TemplateActions from "@/components/rounds/home/TemplateActions";
 import TemplateFigures from "@/components/rounds/home/TemplateFigures";
@@ -30,6 +31,7 @@ export default function TemplateDetail({
   template,
   commands,
 }: TemplateDetailProps): ReactNode {
+  const { right, bottom } = useSafeAreaInsets();
   const assessment = useMusicAssessment(template);
   return (
     <>
@@ -64,7 +66,15 @@ export default function TemplateDetail({
           ))}
         </Section>
       </ScreenContent>
-      <FooterBar>
+      {/* The surface reaches the edges of the window; the buttons stay inside the safe area. */}
+      <FooterBar
+        style={{
+          marginRight: -right,
+          paddingRight: right,
+          marginBottom: -bottom,
+          paddingBottom: bottom,
+        }}
+      >
         <TemplateActions template={template} commands={commands} isLarge />
       </FooterBar>
     </>
