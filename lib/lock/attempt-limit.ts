@@ -4,8 +4,8 @@ import { z } from "zod";
 import type { AppContext } from "@/lib/app-context";
 import { showError } from "@/lib/messages";
 
-export const MAX_FAILED_ATTEMPTS = 5;
-export const BLOCK_DURATION_MS = 30_000;
+const MAX_FAILED_ATTEMPTS = 5;
+const BLOCK_DURATION_MS = 30_000;
 
 const ATTEMPTS_KEY = "lockAttempts";
 

@@ -71,7 +71,7 @@ export function selectDanceTracks(
  * Returns the other style's dance whose tracks also suit `danceId`. The two
  * Rumbas are too far apart in tempo.
  */
-export function findSharedDanceId(danceId: DanceId): DanceId | null {
+function findSharedDanceId(danceId: DanceId): DanceId | null {
   return DEFAULT_DANCES[danceId].code === "R"
     ? null
     : findCounterpartId(danceId);
