@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import { allowAllOrientations, deviceDisplay } from "@/lib/device/display";
 import { activeTags } from "@/test/doubles/expo-keep-awake";
@@ -24,6 +24,18 @@ it("requests fullUser on Android and makes no call on iOS", async () => {
 
   expect(fakeScreen.requestedOrientation).toBe(IS_IOS ? null : 13);
 });
+
+if (!IS_IOS) {
+  it("requests fullUser again for a new activity", async () => {
+    await allowAllOrientations();
+    const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+    fakeScreen.requestedOrientation = null;
+
+    onChange("active");
+
+    expect(fakeScreen.requestedOrientation).toBe(13);
+  });
+}
 
 it("rotates upside down unless it is an iPhone with Face ID", async () => {
   expect(await deviceDisplay.canRotateUpsideDown()).toBe(!IS_IOS);

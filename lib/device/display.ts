@@ -4,7 +4,7 @@ import {
   OrientationLock,
   supportsOrientationLockAsync,
 } from "expo-screen-orientation";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import type { Display } from "@/lib/services";
 
@@ -17,10 +17,20 @@ const ANDROID_FULL_USER_ORIENTATION = 13;
  */
 export async function allowAllOrientations(): Promise<void> {
   if (Platform.OS === "android") {
-    await lockPlatformAsync({
-      screenOrientationConstantAndroid: ANDROID_FULL_USER_ORIENTATION,
+    await requestFullUserOrientation();
+    // The request belongs to one activity, and the process can outlive that.
+    AppState.addEventListener("change", (appState) => {
+      if (appState === "active") {
+        void requestFullUserOrientation();
+      }
     });
   }
+}
+
+function requestFullUserOrientation(): Promise<void> {
+  return lockPlatformAsync({
+    screenOrientationConstantAndroid: ANDROID_FULL_USER_ORIENTATION,
+  });
 }
 
 export const deviceDisplay: Display = {
