@@ -129,7 +129,7 @@ describe("the result", () => {
     expect(getTrack(context)).toMatchObject({ bpm: null, bpmSource: "none" });
   });
 
-  it("is a failure for an undecodable file, and the queue goes on", async () => {
+  it("is a failure for an undecodable file, and the queue continues", async () => {
     const context = await createQueueContext({}, {});
     runDuringNextDecode(context, () => Promise.reject(new Error("corrupt")));
 
@@ -201,7 +201,7 @@ describe("the selection of tracks", () => {
     expect(getDecodedIds(context)).toEqual(["a"]);
   });
 
-  it("goes on when it is stopped and started again at once", async () => {
+  it("continues when it is stopped and started again at once", async () => {
     const context = await createQueueContext({}, {});
 
     startAnalysisQueue(context)();
@@ -234,7 +234,7 @@ describe("an edit during the analysis", () => {
     expect(getTrack(context).bpm).toBeCloseTo(TANGO_BPM, 0);
   });
 
-  it("does not bring back a deleted track", async () => {
+  it("does not recreate a deleted track", async () => {
     const context = await createQueueContext({});
     runDuringNextDecode(context, () =>
       context.store.set(tracksByIdAtom, new Map()),
@@ -281,7 +281,7 @@ describe("a relaunch", () => {
     expect(getTrack(context).analysisStatus).toBe("done");
   });
 
-  it("gives up a track that was interrupted twice", async () => {
+  it("fails a track that was interrupted twice", async () => {
     const relaunched = await killAppDuringDecode(await createQueueContext({}));
     const context = await killAppDuringDecode(relaunched);
 

@@ -44,7 +44,7 @@ async function startTestSession(
   return { context, getView, audio: context.services.audioSystem };
 }
 
-it("plays every track of a dance, then goes on", async () => {
+it("plays every track of a dance, then continues", async () => {
   const { audio } = await startTestSession(
     WALTZES,
     buildTracks("waltz", 3, { durationSec: 10 }),
@@ -166,7 +166,7 @@ it("plays a single track that has no dance", async () => {
   expect(audio.getSoundingPlayer()?.rate).toBe(1);
 });
 
-it("plays on when the same selection is started twice", async () => {
+it("continues when the same selection is started twice", async () => {
   const { context, audio } = await startTestSession(WALTZES);
   const player = audio.getSoundingPlayer();
 

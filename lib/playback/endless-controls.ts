@@ -16,7 +16,7 @@ const endlessRunnerAtom = atom<SessionRunner | null>(null);
 
 /**
  * Resolves once `endlessViewAtom` is set, and rejects with "No music for Tango"
- * for a dance without tracks. The same selection goes on if it has not ended, so
+ * for a dance without tracks. The same selection continues if it has not ended, so
  * a double tap starts once; if it has ended, it plays again.
  */
 export async function startEndless(

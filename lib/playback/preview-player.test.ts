@@ -157,7 +157,7 @@ describe("a load that times out", () => {
   });
 });
 
-it("plays on past the load timeout once it has loaded", async () => {
+it("continues past the load timeout once it has loaded", async () => {
   const { audio } = await startPreview();
 
   await advancePlayback(20);
@@ -195,7 +195,7 @@ it("replaces the preview of another track", async () => {
   expect(audio.getSoundingTrackId()).toBe("tango");
 });
 
-it("gives way to the Endless Player", async () => {
+it("is stopped by the Endless Player", async () => {
   const { context, store, audio } = await startPreview();
 
   await startEndless(context, {

@@ -166,7 +166,7 @@ describe("swipe", () => {
     expect(audio.getSoundingTrackId()).toBe(getView()?.track?.id);
   });
 
-  it("says so and plays on with one candidate", async () => {
+  it("says so and continues with one candidate", async () => {
     const { context, audio, getView } = await startTestRound();
     const player = audio.getSoundingPlayer();
 

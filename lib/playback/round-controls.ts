@@ -18,7 +18,7 @@ const roundRunnerAtom = atom<SessionRunner | null>(null);
 
 /**
  * Resolves once `roundViewAtom` is set. A round of the same template that is in
- * progress goes on, so a double tap starts one round. Any other playback stops.
+ * progress continues, so a double tap starts one round. Any other playback stops.
  */
 export async function startRound(
   context: AppContext,

@@ -26,7 +26,7 @@ function freezeTimers({ services }: TestContext) {
 }
 
 describe("in the background", () => {
-  it("goes on through a silent break without JavaScript timers", async () => {
+  it("continues through a silent break without JavaScript timers", async () => {
     const { audio } = await startTestRound({ prepare: freezeTimers });
 
     await advancePlayback(40);
@@ -60,7 +60,7 @@ describe("in the background", () => {
   });
 });
 
-it("plays on with the timer alone when the keep-alive player fails", async () => {
+it("continues with the timer alone when the keep-alive player fails", async () => {
   const { audio } = await startTestRound();
 
   audio.getLockScreenPlayer()?.fail();

@@ -174,7 +174,7 @@ it("prefers tracks that the previous entry lacks", async () => {
 });
 
 describe("when the log cannot be written", () => {
-  it("plays on and reports the cause in the summary", async () => {
+  it("continues and reports the cause in the summary", async () => {
     const { context } = await startTestRound({ prepare: rejectLogWrites });
 
     await advancePlayback(70);

@@ -10,7 +10,7 @@ import type { SignalSound } from "@/lib/settings/settings-store";
 
 /**
  * Returns a player that rewinds after each signal. Rewinding before a signal
- * would not do: the seek is asynchronous and would follow the start.
+ * would not work: the seek is asynchronous and would follow the start.
  */
 export function createSignalPlayer(
   services: AppServices,

@@ -94,7 +94,7 @@ describe("a call", () => {
     expect(app.getView().pauseReason).toBe("interruption");
   });
 
-  it("cuts a signal off for good", async () => {
+  it("stops a signal permanently", async () => {
     const { phone, listSounds } = await startRoundOnPhone(
       { template: { signals: { danceWarnSec: 5, breakWarnSec: null } } },
       25.3,
@@ -103,7 +103,7 @@ describe("a call", () => {
     expect(listSounds().map(({ id }) => id)).toEqual(["waltz", "signal"]);
   });
 
-  it("does not revive a round that was stopped during it", async () => {
+  it("does not resume a round that was stopped during it", async () => {
     const { context, phone } = await startRoundOnPhone();
     phone.startCall();
     await phone.advanceSec(1);
@@ -154,16 +154,19 @@ if (Platform.OS === "ios") {
       expect(text).toMatch(/^Music can't play during a call/);
     });
 
-    it.each([10, 33])("pauses when headphones go at %d s", async (timeSec) => {
-      const { phone, getView } = await startRoundOnPhone({}, timeSec);
-      phone.unplugHeadphones();
-      await phone.advanceSec(1);
-      expect(getView().pauseReason).toBe("interruption");
-    });
+    it.each([10, 33])(
+      "pauses when headphones are unplugged at %d s",
+      async (timeSec) => {
+        const { phone, getView } = await startRoundOnPhone({}, timeSec);
+        phone.unplugHeadphones();
+        await phone.advanceSec(1);
+        expect(getView().pauseReason).toBe("interruption");
+      },
+    );
   });
 } else {
   describe("on Android", () => {
-    it("resumes on a tap during a call and plays on after it", async () => {
+    it("resumes on a tap during a call and continues after it", async () => {
       const { context, phone, getAudibleIds } = await startRoundOnPhone();
       phone.startCall();
       await phone.advanceSec(1);
@@ -176,7 +179,7 @@ if (Platform.OS === "ios") {
       expect(getAudibleIds()).toEqual(["waltz"]);
     });
 
-    it("keeps the countdown with the music when headphones go", async () => {
+    it("keeps the countdown with the music when headphones are unplugged", async () => {
       const app = await startRoundOnPhone();
 
       app.phone.unplugHeadphones();

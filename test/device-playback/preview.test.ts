@@ -14,7 +14,7 @@ async function startPreviewOnPhone(startSec?: number) {
 }
 
 describe("the preview", () => {
-  it("plays on from a new position", async () => {
+  it("continues from a new position", async () => {
     const { context, phone } = await startPreviewOnPhone();
 
     seekPreview(context, "tango", 62);
@@ -48,7 +48,7 @@ describe("the preview", () => {
     expect(phone.runningPlayers).toHaveLength(0);
   });
 
-  it("gives way to a round", async () => {
+  it("is stopped by a round", async () => {
     const app = await startPreviewOnPhone();
     await startRound(app.context, app.template.id);
     await app.phone.advanceSec(1);

@@ -29,7 +29,7 @@ import {
  */
 const FAILURE_COUNT_FOR_FILE_CHECK = 5;
 
-/** Keeps one player for each cue of a session's state, and none besides. */
+/** Keeps one player for each cue of a session's state, and releases the others. */
 export class CuePlayers {
   private playersByCueId = new Map<number, TrackPlayer>();
   private newFailureCount = 0;

@@ -72,7 +72,7 @@ export class SessionRunner {
     this.dispatch({ type: "stop" });
   }
 
-  /** An action that arrives while a state is being applied waits its turn. */
+  /** An action that arrives while a state is being applied is queued. */
   dispatch(action: SessionAction): void {
     this.pendingActions.push(action);
     if (!this.isApplyingState) {

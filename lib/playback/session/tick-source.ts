@@ -79,7 +79,7 @@ function handleKeepAliveEvent(
   } else if (event === "interrupted") {
     tickSource?.dispatch({ type: "pause", reason: "interruption" });
   } else if (event === "failed") {
-    // The music goes on with the timer alone; the next resume gets a new player.
+    // The music continues with the timer alone; the next resume gets a new player.
     store.get(keepAlivePlayerAtom)?.release();
     store.set(keepAlivePlayerAtom, null);
   }

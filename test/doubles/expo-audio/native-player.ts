@@ -117,7 +117,7 @@ export abstract class NativePlayer<
     }
   }
 
-  /** AudioModule: only unregisters the player, which goes on sounding. */
+  /** AudioModule: only unregisters the player, which continues to sound. */
   remove() {
     this.assertUsable();
     this.isRegistered = false;

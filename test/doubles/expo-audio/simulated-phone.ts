@@ -39,7 +39,7 @@ export abstract class SimulatedPhone {
   abstract setAudioActive(isActive: boolean): void;
   abstract startCall(): void;
   abstract endCall(): void;
-  /** Another app takes the output for good. */
+  /** Another app takes the output permanently. */
   abstract startOtherMusicApp(): void;
   abstract unplugHeadphones(): void;
   protected abstract areTimersFrozen(): boolean;
