@@ -1,11 +1,10 @@
 import type { AppContext } from "@/lib/app-context";
-import type { Dance, DanceId } from "@/lib/dances/catalog";
+import type { DanceId } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
-import { deriveTempo } from "@/lib/dances/recognition/derive-tempo";
 import { isValidBpm } from "@/lib/dances/tempo";
 import { UserFacingError } from "@/lib/errors";
+import { changeDance } from "@/lib/library/change-dance";
 import {
-  getDefaultSkipStartSec,
   trackSchema,
   type EditableField,
   type Track,
@@ -83,31 +82,6 @@ export function assignDance(
     ...(track.danceId === danceId ? track : changeDance(track, dance)),
     needsDanceReview: false,
   }));
-}
-
-/** Sets the dance and the values that follow from it, unless the user set them. */
-function changeDance(track: Track, dance: Dance | null): Track {
-  const danceId = dance?.id ?? null;
-  const changedTrack = { ...track, danceId };
-  if (!track.editedFields.includes("skipStartSec")) {
-    changedTrack.skipStartSec = getDefaultSkipStartSec(danceId);
-  }
-  return track.editedFields.includes("bpm")
-    ? changedTrack
-    : rederiveTempo(changedTrack, dance);
-}
-
-function rederiveTempo(track: Track, dance: Dance | null): Track {
-  const bpm = deriveTempo(track, dance);
-  // The analysis is not repeated on a file that it failed on or skipped.
-  const needsDetection =
-    bpm === null && dance !== null && track.analysisStatus === "done";
-  return {
-    ...track,
-    bpm,
-    bpmSource: bpm === null ? "none" : "tag",
-    analysisStatus: needsDetection ? "pending" : track.analysisStatus,
-  };
 }
 
 async function setField<Field extends EditableField>(

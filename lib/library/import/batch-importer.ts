@@ -1,4 +1,5 @@
 import type { AppContext } from "@/lib/app-context";
+import { adoptDancesFromDuplicates } from "@/lib/library/import/duplicate-dances";
 import type { Rejection } from "@/lib/library/import/rejection";
 import { saveBatch } from "@/lib/library/import/save-batch";
 import type { ScannedFile } from "@/lib/library/import/scan-sources";
@@ -61,6 +62,7 @@ export function createBatchImporter(context: AppContext): BatchImporter {
       await saveBatch(context, [...stagedFiles.values()]);
     }
     results.forEach((result) => savedResults.push(result));
+    await adoptDancesFromDuplicates(context, results);
   }
 
   async function importFile(scannedFile: ScannedFile): Promise<void> {

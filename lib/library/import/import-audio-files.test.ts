@@ -1,4 +1,5 @@
 import { importAudioFiles } from "@/lib/library/import/import-audio-files";
+import { assignDance } from "@/lib/library/track-edits";
 import { tracksAtom, updateTracks } from "@/lib/library/track-store";
 import type { SourceEntry } from "@/lib/services";
 import { createAudioFile } from "@/test/support/import-sources";
@@ -99,6 +100,30 @@ describe("a duplicate", () => {
       { status: "duplicate" },
     ]);
     expect(getTracks()).toMatchObject([{ sourcePath: "a.mp3", rating: 5 }]);
+  });
+
+  it("gives its dance and tempo to a track without a dance", async () => {
+    await importSources(createCopy("a.mp3"), createCopy("a (RB 25).mp3"));
+
+    expect(getTracks()).toMatchObject([{ danceId: "latin-rumba", bpm: 100 }]);
+  });
+
+  it("does not replace a recognized dance", async () => {
+    await importSources(
+      createCopy("a - Jive.mp3"),
+      createCopy("a - Rumba.mp3"),
+    );
+
+    expect(getTracks()).toMatchObject([{ danceId: "latin-jive" }]);
+  });
+
+  it("does not replace the user's choice of no dance", async () => {
+    await importSources(createCopy("a.mp3"));
+    await assignDance(context, [getTracks()[0].id], null);
+
+    await importSources(createCopy("a - Rumba.mp3"));
+
+    expect(getTracks()).toMatchObject([{ danceId: null }]);
   });
 
   it("is recognized within one import, and leaves no second copy", async () => {
