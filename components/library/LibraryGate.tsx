@@ -2,9 +2,8 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
-import Button from "@/components/ui/Button";
-import StateView from "@/components/ui/StateView";
-import { describeError } from "@/lib/errors";
+import LoadErrorView from "@/components/ui/LoadErrorView";
+import LoadingView from "@/components/ui/LoadingView";
 import {
   ensureLibraryLoaded,
   libraryStatusAtom,
@@ -22,17 +21,14 @@ export default function LibraryGate({
     case "ready":
       return children;
     case "loading":
-      return <StateView artwork="spinner" title="Loading your music" />;
+      return <LoadingView title="Loading your music" />;
     case "failed":
       return (
-        <StateView
-          artwork="alert-circle-outline"
-          tone="error"
+        <LoadErrorView
           title="Your music didn't load"
-          message={describeError(status.error)}
-        >
-          <Button label="Try again" onPress={reload.run} />
-        </StateView>
+          error={status.error}
+          onRetry={reload.run}
+        />
       );
   }
 }

@@ -3,38 +3,26 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
 import ExportSection from "@/components/export/ExportSection";
-import { useAction } from "@/components/hooks/use-action";
+import LockedBanner from "@/components/lock/LockedBanner";
 import ColumnContent from "@/components/settings/ColumnContent";
 import MusicSection from "@/components/settings/MusicSection";
 import SignalSoundSection from "@/components/settings/SignalSoundSection";
 import StorageRow from "@/components/settings/StorageRow";
-import Banner from "@/components/ui/Banner";
 import PressableRow from "@/components/ui/PressableRow";
 import Screen from "@/components/ui/Screen";
 import ScreenHeader from "@/components/ui/ScreenHeader";
 import Section from "@/components/ui/Section";
-import { lockedAreasAtom, requireUnlock } from "@/lib/lock/lock-guard";
 import { lockStateAtom } from "@/lib/lock/lock-store";
 
 /** Readable while locked. Each change asks for the code. */
 export default function SettingsScreen(): ReactNode {
-  const isLocked = useAtomValue(lockedAreasAtom).includes("settings");
   const hasLock = useAtomValue(lockStateAtom).status !== "off";
-  const unlock = useAction((context) => requireUnlock(context, "settings"));
+
   return (
     <Screen isTab>
       <ScreenHeader title="Settings" leading="logo" />
       <ColumnContent
-        header={
-          isLocked && (
-            <Banner
-              icon="lock-outline"
-              tone="info"
-              text="Changes need the code."
-              action={{ label: "Unlock", onPress: unlock.run }}
-            />
-          )
-        }
+        header={<LockedBanner area="settings" />}
         firstColumn={
           <>
             <MusicSection />
