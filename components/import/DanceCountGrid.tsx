@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/components/hooks/use-is-large-text";
 import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
 import { formatDanceName } from "@/lib/dances/catalog";
@@ -13,6 +14,7 @@ export default function DanceCountGrid({
 }: {
   danceCounts: readonly DanceCount[];
 }): ReactNode {
+  const cellWidth = useIsLargeText() ? "100%" : "50%";
   return (
     <View style={styles.grid}>
       {danceCounts.map(({ danceId, trackCount }) => {
@@ -24,7 +26,7 @@ export default function DanceCountGrid({
             accessible
             role="group"
             aria-label={`${name}, ${count}`}
-            style={styles.cell}
+            style={[styles.cell, { width: cellWidth }]}
           >
             <DanceTile danceId={danceId} size={36} />
             <View style={styles.text}>
@@ -44,7 +46,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    width: "50%",
     paddingHorizontal: SPACING.xs,
   },
   text: { flex: 1 },

@@ -13,6 +13,8 @@ import Banner from "@/components/ui/Banner";
 import Button, { type ButtonProps } from "@/components/ui/Button";
 import ButtonRow from "@/components/ui/ButtonRow";
 import Divider from "@/components/ui/Divider";
+import ListSheetFooter from "@/components/ui/ListSheetFooter";
+import ScreenContent from "@/components/ui/ScreenContent";
 import Sheet from "@/components/ui/Sheet";
 import { formatCount } from "@/lib/format";
 import type { ImportReport } from "@/lib/library/import/import-audio-files";
@@ -20,8 +22,9 @@ import { summarizeImport } from "@/lib/library/import/import-summary";
 import { tracksByIdAtom } from "@/lib/library/track-store";
 import { templatesAtom } from "@/lib/rounds/template-store";
 
-/** In a shorter window, the list of dances would push the buttons out of view. */
-const SHORT_WINDOW_HEIGHT = 700;
+/** At a font scale of 1, the height of a report without its dances. */
+const BASE_REPORT_HEIGHT = 480;
+const HEIGHT_PER_DANCE = 24;
 
 type ImportReportSheetProps = {
   report: ImportReport;
@@ -76,8 +79,12 @@ export default function ImportReportSheet({
   const { danceCounts, rejections } = summary;
   const explanation = getExplanation(report);
   const hasMusic = report.results.length > rejections.length;
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const areButtonsFirst = isWindowShort && danceCounts.length > 0;
+  const { height, fontScale } = useWindowDimensions();
+  // A report that would push its buttons out of view scrolls above them.
+  const isFullHeight =
+    danceCounts.length > 0 &&
+    height / fontScale <
+      BASE_REPORT_HEIGHT + danceCounts.length * HEIGHT_PER_DANCE;
 
   function createRound(): void {
     onClose();
@@ -94,18 +101,17 @@ export default function ImportReportSheet({
   }
 
   const nextStep = getNextStep();
-  const buttons = (
-    <ButtonRow>
-      <Button
-        label="Done"
-        variant={nextStep ? "tonal" : "primary"}
-        onPress={onClose}
-      />
-      {nextStep && <Button {...nextStep} />}
-    </ButtonRow>
-  );
-  return (
-    <Sheet title={getTitle(report)} onClose={onClose}>
+  const buttons = [
+    <Button
+      key="done"
+      label="Done"
+      variant={nextStep ? "tonal" : "primary"}
+      onPress={onClose}
+    />,
+    nextStep && <Button key="next" {...nextStep} />,
+  ];
+  const content = (
+    <>
       {report.failureMessage !== null && (
         <Banner
           tone="error"
@@ -117,7 +123,7 @@ export default function ImportReportSheet({
         <AppText color="textMuted">{explanation}</AppText>
       )}
       {hasMusic && <ImportTotals summary={summary} />}
-      {areButtonsFirst && buttons}
+
       {danceCounts.length > 0 && (
         <>
           <Divider />
@@ -126,7 +132,26 @@ export default function ImportReportSheet({
       )}
       {summary.importedCount > 0 && <AssignBanner onNavigate={onClose} />}
       {rejections.length > 0 && <RejectedFiles rejections={rejections} />}
-      {!areButtonsFirst && buttons}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={getTitle(report)}
+      layout={isFullHeight ? "list" : "padded"}
+      onClose={onClose}
+    >
+      {isFullHeight ? (
+        <>
+          <ScreenContent>{content}</ScreenContent>
+          <ListSheetFooter>{buttons}</ListSheetFooter>
+        </>
+      ) : (
+        <>
+          {content}
+          <ButtonRow>{buttons}</ButtonRow>
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
-import AppText from "@/components/ui/AppText";
+import Statistics from "@/components/ui/Statistics";
 import { formatInteger } from "@/lib/format";
 import type { ImportSummary } from "@/lib/library/import/import-summary";
-import { SPACING, type ColorName } from "@/lib/theme";
+import { type ColorName } from "@/lib/theme";
 
 type Total = { count: number; label: string; color: ColorName };
 
@@ -24,31 +23,14 @@ export default function ImportTotals({
     { count: summary.rejections.length, label: "not imported", color: "error" },
   ];
   return (
-    <View style={styles.row}>
-      {totals
+    <Statistics
+      isCentered
+      items={totals
         .filter(({ count }) => count > 0)
-        .map(({ count, label, color }) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${formatInteger(count)} ${label}`}
-            style={styles.total}
-          >
-            <AppText variant="largeNumber" color={color}>
-              {formatInteger(count)}
-            </AppText>
-            <AppText variant="secondary" style={styles.label}>
-              {label}
-            </AppText>
-          </View>
-        ))}
-    </View>
+        .map(({ count, ...total }) => ({
+          ...total,
+          value: formatInteger(count),
+        }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  total: { flexGrow: 1, flexBasis: 88, alignItems: "center" },
-  label: { textAlign: "center" },
-});

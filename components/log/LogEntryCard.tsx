@@ -1,6 +1,7 @@
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 
 import DateTile from "@/components/log/DateTile";
 import StatusLabel from "@/components/log/StatusLabel";
@@ -34,21 +35,23 @@ export default function LogEntryCard({
           </AppText>
           <StatusLabel status={status} />
         </View>
-      </View>
-      <View style={styles.timeRow}>
-        <View style={styles.text}>
-          <AppText variant="label">{formatFullDate(startedAt)}</AppText>
-          <AppText variant="secondary">
-            {formatTimeOfDay(startedAt)} to {formatTimeOfDay(endedAt)}
-          </AppText>
-        </View>
         <IconButton
           icon="trash-can-outline"
+          variant="plain"
           label="Delete this entry"
           onPress={onDelete}
+          style={styles.deleteButton}
         />
       </View>
+      <View style={styles.time}>
+        <AppText variant="label">{formatFullDate(startedAt)}</AppText>
+        <AppText variant="secondary">
+          {formatTimeOfDay(startedAt)} to {formatTimeOfDay(endedAt)}
+        </AppText>
+      </View>
+      <Divider bold />
       <Statistics
+        isCentered
         items={[
           {
             value: formatInteger(danceCount),
@@ -64,6 +67,12 @@ export default function LogEntryCard({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-  timeRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  deleteButton: { marginHorizontal: -SPACING.sm },
+  time: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
+  },
   text: { flex: 1, gap: 2 },
 });

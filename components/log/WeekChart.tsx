@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
+    columnGap: SPACING.sm,
     paddingHorizontal: 3,
   },
 });
