@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
+import { useIsLargeText } from "@/components/hooks/use-is-large-text";
 import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
 import SectionLabel from "@/components/ui/SectionLabel";
@@ -17,7 +18,7 @@ import {
 import { RADIUS, SPACING } from "@/lib/theme";
 
 /** At a font scale of 1, the window width that fits five names in a row. */
-const MIN_FIVE_COLUMN_WIDTH = 380;
+const MIN_FIVE_COLUMN_WIDTH = 360;
 
 type DanceGridProps = {
   selectedId?: DanceId | null;
@@ -31,8 +32,8 @@ export default function DanceGrid({
 }: DanceGridProps): ReactNode {
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
-  const cellWidth =
-    width / fontScale >= MIN_FIVE_COLUMN_WIDTH ? "20%" : "33.3%";
+  const normalColumnCount = width / fontScale >= MIN_FIVE_COLUMN_WIDTH ? 5 : 3;
+  const columnCount = useIsLargeText() ? 2 : normalColumnCount;
   return (
     <View role="radiogroup" aria-label="Dance">
       {DANCE_STYLES.map((style) => (
@@ -48,7 +49,7 @@ export default function DanceGrid({
                 onPress={() => onSelect(danceId)}
                 style={[
                   styles.cell,
-                  { width: cellWidth },
+                  { width: `${Math.floor(100 / columnCount)}%` },
                   danceId === selectedId && {
                     backgroundColor: colors.primaryContainer,
                     borderColor: colors.primary,

@@ -17,11 +17,7 @@ export default function RowRating({ rating }: { rating: number }): ReactNode {
   return (
     <View style={styles.rating}>
       {rating > 0 && (
-        <AppText
-          variant="caption"
-          color="textMuted"
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="caption" color="textMuted">
           {rating}
         </AppText>
       )}

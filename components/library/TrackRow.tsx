@@ -3,6 +3,7 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/components/hooks/use-colors";
+import { useIsLargeText } from "@/components/hooks/use-is-large-text";
 import RowRating from "@/components/library/RowRating";
 import AppText from "@/components/ui/AppText";
 import DanceTile from "@/components/ui/DanceTile";
@@ -37,6 +38,7 @@ function TrackRow({
   const colors = useColors();
   const dances = useAtomValue(dancesAtom);
   const { tempoUnit } = useAtomValue(settingsAtom);
+  const isLargeText = useIsLargeText();
   const isCheckbox = role === "checkbox";
   const isTempoUncertain = needsTempoReview(track, dances);
   const subtitle = formatSubtitle(track);
@@ -45,36 +47,36 @@ function TrackRow({
     formatTempo(track.bpm, track.danceId && dances[track.danceId], tempoUnit) +
       (isTempoUncertain ? "?" : "");
   const ratingText = track.rating > 0 && formatCount(track.rating, "star");
+  const details = [subtitle, tempoText, ratingText].filter(Boolean);
 
   return (
     <Touchable
       role={role}
-      aria-label={[track.title, subtitle, tempoText, ratingText]
-        .filter(Boolean)
-        .join(", ")}
+      aria-label={[track.title, ...details].join(", ")}
       aria-checked={isCheckbox ? isSelected : undefined}
       onPress={() => onPress(track)}
       onLongPress={onLongPress && (() => onLongPress(track))}
       style={isSelected && { backgroundColor: colors.primaryContainer }}
     >
       <Row
-        isSingleLine
+        isSingleLine={!isLargeText}
         title={track.title}
-        subtitle={subtitle}
+        subtitle={isLargeText ? details.join(" · ") : subtitle}
         subtitleColor={getSubtitleColor(track)}
         leading={<DanceTile danceId={track.danceId} />}
         trailing={
           <View style={styles.trailing}>
-            <View style={styles.values}>
-              <AppText
-                variant="label"
-                color={isTempoUncertain ? "warning" : "text"}
-                maxFontSizeMultiplier={1.4}
-              >
-                {tempoText || "–"}
-              </AppText>
-              <RowRating rating={track.rating} />
-            </View>
+            {!isLargeText && (
+              <View style={styles.values}>
+                <AppText
+                  variant="label"
+                  color={isTempoUncertain ? "warning" : "text"}
+                >
+                  {tempoText || "–"}
+                </AppText>
+                <RowRating rating={track.rating} />
+              </View>
+            )}
             {isCheckbox && (
               <Icon
                 name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/components/hooks/use-is-large-text";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
 
@@ -18,7 +19,8 @@ export default function ColumnContent({
   firstColumn,
   secondColumn,
 }: ColumnContentProps): ReactNode {
-  const isWide = useIsWideLayout();
+  const isLargeText = useIsLargeText();
+  const isWide = useIsWideLayout() && !isLargeText;
   const columnStyle = [styles.stack, isWide && styles.wideColumn];
   return (
     <ScrollView

@@ -1,30 +1,26 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useAction } from "@/components/hooks/use-action";
 import ColumnContent from "@/components/settings/ColumnContent";
+import TargetTempoRow from "@/components/settings/TargetTempoRow";
 import TargetTempoSheet from "@/components/settings/TargetTempoSheet";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import DanceTile from "@/components/ui/DanceTile";
-import PressableRow from "@/components/ui/PressableRow";
 import Screen from "@/components/ui/Screen";
 import ScreenHeader from "@/components/ui/ScreenHeader";
 import Section from "@/components/ui/Section";
 import {
   DANCE_STYLES,
-  DEFAULT_DANCES,
   getStyleDanceIds,
   isAmericanStyle,
   STYLE_NAMES,
-  type Dance,
   type DanceId,
   type DanceStyle,
 } from "@/lib/dances/catalog";
 import { dancesAtom } from "@/lib/dances/dance-store";
-import { formatTempo } from "@/lib/dances/tempo";
 import { formatCount } from "@/lib/format";
 import { resetAllTargetTempi } from "@/lib/settings/settings-actions";
 import { editedDanceIdsAtom } from "@/lib/settings/target-tempi";
@@ -44,7 +40,7 @@ export default function DancesScreen(): ReactNode {
     return (
       <Section key={style} title={STYLE_NAMES[style].full}>
         {getStyleDanceIds(style).map((danceId) => (
-          <DanceRow
+          <TargetTempoRow
             key={danceId}
             dance={dances[danceId]}
             onPress={() => setSelectedId(danceId)}
@@ -99,37 +95,6 @@ export default function DancesScreen(): ReactNode {
   );
 }
 
-function DanceRow({
-  dance,
-  onPress,
-}: {
-  dance: Dance;
-  onPress(): void;
-}): ReactNode {
-  const defaultBpm = DEFAULT_DANCES[dance.id].targetBpm;
-  const isEdited = dance.targetBpm !== defaultBpm;
-  return (
-    <PressableRow
-      leading={<DanceTile danceId={dance.id} />}
-      title={dance.name}
-      subtitle={isEdited ? `Default ${defaultBpm} BPM` : undefined}
-      trailing={
-        <View style={styles.tempo}>
-          <AppText variant="rowTitle" color={isEdited ? "primary" : "text"}>
-            {dance.targetBpm} BPM
-          </AppText>
-          <AppText variant="secondary">
-            {formatTempo(dance.targetBpm, dance, "bars")}
-          </AppText>
-        </View>
-      }
-      hasChevron={false}
-      onPress={onPress}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   introduction: { paddingHorizontal: SPACING.xs },
-  tempo: { alignItems: "flex-end" },
 });

@@ -39,6 +39,8 @@ export default function LibraryList({
 }: LibraryListProps): ReactNode {
   const { searchText, filters, order } = query;
   const isFiltered = hasActiveFilters(filters);
+  // During a search, the keyboard leaves room for the results only.
+  const areNoticesVisible = searchText === "" && tracks.length > 0;
   return (
     <>
       <View style={styles.search}>
@@ -59,16 +61,18 @@ export default function LibraryList({
               matchCount={tracks.length}
               onChange={(value) => onQueryChange({ ...query, filters: value })}
             />
-            <AssignBanner />
-            <AnalysisStatus />
-            <ListToolbar
-              trackCount={tracks.length}
-              order={order}
-              onOrderChange={(value) =>
-                onQueryChange({ ...query, order: value })
-              }
-              onStartSelection={onStartSelection}
-            />
+            {areNoticesVisible && <AssignBanner />}
+            {areNoticesVisible && <AnalysisStatus />}
+            {tracks.length > 0 && (
+              <ListToolbar
+                trackCount={tracks.length}
+                order={order}
+                onOrderChange={(value) =>
+                  onQueryChange({ ...query, order: value })
+                }
+                onStartSelection={onStartSelection}
+              />
+            )}
           </View>
         }
         emptyState={

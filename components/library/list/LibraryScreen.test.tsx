@@ -85,6 +85,38 @@ describe("list", () => {
     expect(screen.getByRole("heading", { name: "Brisa" })).toBeOnTheScreen();
     expect(getListedTitles()).toContain("Alba");
   });
+
+  it("opens the first track in the pane of a tablet", async () => {
+    await renderLibrary({ window: TABLET_WINDOW });
+
+    expect(screen.getByRole("heading", { name: "Alba" })).toBeOnTheScreen();
+  });
+
+  it("keeps the pane's track when an edit reorders the list", async () => {
+    await renderLibrary({
+      window: TABLET_WINDOW,
+      tracks: [
+        buildTrack({ title: "Alba", rating: 4 }),
+        buildTrack({ title: "Brisa", rating: 3 }),
+      ],
+      playlists: [],
+    });
+    await pressControl("Sort, now by Title");
+    await pressControl("Rating", "radio");
+
+    await pressControl("1 star", "radio");
+
+    expect(screen.getByRole("heading", { name: "Alba" })).toBeOnTheScreen();
+  });
+
+  it("shows another track after the pane's track is deleted", async () => {
+    await renderLibrary({ window: TABLET_WINDOW });
+
+    await pressControl("Delete track");
+    await pressControl("Delete");
+
+    expect(screen.getByRole("heading", { name: "Brisa" })).toBeOnTheScreen();
+  });
 });
 
 describe("search and filters", () => {
@@ -94,6 +126,15 @@ describe("search and filters", () => {
     await typeText("Search 3 tracks", "cafe");
 
     expect(getListedTitles()).toEqual(["Café"]);
+  });
+
+  it("hides the banner during a search", async () => {
+    await renderLibrary();
+    expect(screen.getByText("1 track has no dance yet")).toBeOnTheScreen();
+
+    await typeText("Search 3 tracks", "alba");
+
+    expect(screen.queryByText("1 track has no dance yet")).toBeNull();
   });
 
   it("leads back from a search without results", async () => {

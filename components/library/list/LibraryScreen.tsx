@@ -6,10 +6,11 @@ import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import ImportButton from "@/components/import/ImportButton";
 import LibraryGate from "@/components/library/LibraryGate";
 import LibraryList from "@/components/library/list/LibraryList";
-import { openTrack } from "@/components/library/navigation";
 import SelectionActions from "@/components/library/list/SelectionActions";
 import SelectionHeader from "@/components/library/list/SelectionHeader";
-import TrackPane from "@/components/library/list/TrackPane";
+import { usePaneTrack } from "@/components/library/list/use-pane-track";
+import { openTrack } from "@/components/library/navigation";
+import TrackDetail from "@/components/library/track/TrackDetail";
 import TrackRow from "@/components/library/TrackRow";
 import { useTrackQuery } from "@/components/library/use-track-query";
 import { useTrackSelection } from "@/components/library/use-track-selection";
@@ -29,12 +30,11 @@ export default function LibraryScreen(): ReactNode {
   const trackCount = useAtomValue(trackCountAtom);
   const [query, setQuery] = useState(DEFAULT_TRACK_QUERY);
   const tracks = useTrackQuery(useDeferredValue(query));
-  const [paneTrackId, setPaneTrackId] = useState<string>();
+  const [paneTrack, showInPane] = usePaneTrack(tracks);
   const [isSelecting, setIsSelecting] = useState(false);
   const selection = useTrackSelection();
   const { selectedIds, toggleTrack, clearSelection } = selection;
 
-  const showInPane = useCallback(({ id }: Track) => setPaneTrackId(id), []);
   const startSelection = useCallback(
     (track: Track) => {
       setIsSelecting(true);
@@ -60,7 +60,7 @@ export default function LibraryScreen(): ReactNode {
     ) : (
       <TrackRow
         track={track}
-        isSelected={isWideLayout && track.id === paneTrackId}
+        isSelected={isWideLayout && track.id === paneTrack?.id}
         onPress={isWideLayout ? showInPane : openTrack}
         onLongPress={startSelection}
       />
@@ -76,16 +76,7 @@ export default function LibraryScreen(): ReactNode {
         )
       }
     >
-      <SplitView
-        detail={
-          trackCount === 0 ? null : (
-            <TrackPane
-              trackId={paneTrackId}
-              onDeleted={() => setPaneTrackId(undefined)}
-            />
-          )
-        }
-      >
+      <SplitView detail={paneTrack ? <TrackDetail track={paneTrack} /> : null}>
         {isSelecting ? (
           <SelectionHeader
             selection={selection}

@@ -4,19 +4,21 @@ import { StyleSheet, View } from "react-native";
 import { useAction } from "@/components/hooks/use-action";
 import { useDoubleTapCheck } from "@/components/hooks/use-double-tap-check";
 import { openTrack } from "@/components/library/navigation";
+import { formatPlaylistTotals } from "@/components/library/playlists/playlist-text";
 import TrackRow from "@/components/library/TrackRow";
 import { useTrackQuery } from "@/components/library/use-track-query";
 import CardList from "@/components/ui/CardList";
 import IconButton from "@/components/ui/IconButton";
 import SectionLabel from "@/components/ui/SectionLabel";
-import { formatApproximateDuration, formatCount } from "@/lib/format";
 import { removeTracksFromPlaylist } from "@/lib/library/playlist-actions";
 import type { Playlist } from "@/lib/library/playlist-store";
+import type { Track } from "@/lib/library/track";
 import {
   DEFAULT_TRACK_QUERY,
   EMPTY_FILTERS,
   type TrackQuery,
 } from "@/lib/library/track-query";
+import { showMessage } from "@/lib/messages";
 import { SPACING } from "@/lib/theme";
 
 /** Rounds choose at random, so the tracks are grouped by dance, not ordered. */
@@ -35,21 +37,19 @@ export default function PlaylistTracks({
   );
   const tracks = useTrackQuery(query);
   const isDoubleTap = useDoubleTapCheck();
-  const removal = useAction(async (context, trackId: string) => {
+  const removal = useAction(async (context, track: Track) => {
     if (!isDoubleTap()) {
-      await removeTracksFromPlaylist(context, id, [trackId]);
+      await removeTracksFromPlaylist(context, id, [track.id]);
+      showMessage(context.store, `Removed “${track.title}”`);
     }
   });
-  const durationSec = tracks.reduce((sum, track) => sum + track.durationSec, 0);
 
   return (
     <CardList
       items={tracks}
       header={
         <View style={styles.header}>
-          <SectionLabel
-            title={`${formatCount(tracks.length, "track")} · ${formatApproximateDuration(durationSec)}`}
-          />
+          <SectionLabel title={formatPlaylistTotals(tracks)} />
         </View>
       }
       renderRow={(track) => (
@@ -61,7 +61,7 @@ export default function PlaylistTracks({
             icon="minus-circle-outline"
             variant="plain"
             label={`Remove ${track.title}`}
-            onPress={() => removal.run(track.id)}
+            onPress={() => removal.run(track)}
           />
         </View>
       )}

@@ -29,6 +29,20 @@ async function chooseOption(name) {
   await pressControl(name);
 }
 
+it("shows the dances that a playlist has music for", async () => {
+  await renderApp({
+    initialUrl: "/playlists",
+    tracks: [
+      buildTrack({ id: "jive", danceId: "latin-jive" }),
+      buildTrack({ id: "samba", danceId: "latin-samba" }),
+      buildTrack({ id: "tango", danceId: "standard-tango" }),
+    ],
+    playlists: [{ id: "p", name: "Show", trackIds: ["jive", "samba"] }],
+  });
+
+  expect(screen.getByLabelText("Samba, Jive")).toBeOnTheScreen();
+});
+
 it("opens a new playlist", async () => {
   await renderApp({ initialUrl: "/playlists" });
 

@@ -2,17 +2,16 @@ import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
+import LibraryGate from "@/components/library/LibraryGate";
 import { openPlaylist } from "@/components/library/navigation";
+import PlaylistCard from "@/components/library/playlists/PlaylistCard";
 import PlaylistNameSheet from "@/components/library/playlists/PlaylistNameSheet";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
-import PressableRow from "@/components/ui/PressableRow";
-import RowGroup from "@/components/ui/RowGroup";
 import Screen from "@/components/ui/Screen";
 import ScreenContent from "@/components/ui/ScreenContent";
 import ScreenHeader from "@/components/ui/ScreenHeader";
 import StateView from "@/components/ui/StateView";
-import { formatCount } from "@/lib/format";
 import { sortedPlaylistsAtom } from "@/lib/library/facets";
 import { createPlaylist } from "@/lib/library/playlist-actions";
 
@@ -44,20 +43,13 @@ export default function PlaylistsScreen(): ReactNode {
           <Button label="Create playlist" onPress={() => setIsNaming(true)} />
         </StateView>
       ) : (
-        <ScreenContent>
-          <RowGroup>
-            {playlists.map(({ id, name, trackIds }) => (
-              <PressableRow
-                key={id}
-                title={name}
-                subtitle={formatCount(trackIds.length, "track")}
-                icon="playlist-music"
-                isSingleLine
-                onPress={() => openPlaylist(id)}
-              />
+        <LibraryGate>
+          <ScreenContent>
+            {playlists.map((playlist) => (
+              <PlaylistCard key={playlist.id} playlist={playlist} />
             ))}
-          </RowGroup>
-        </ScreenContent>
+          </ScreenContent>
+        </LibraryGate>
       )}
       {isNaming && (
         <PlaylistNameSheet save={create} onCancel={() => setIsNaming(false)} />

@@ -57,14 +57,10 @@ export default function PreviewCard({ track }: { track: Track }): ReactNode {
       <View style={styles.row}>
         <DanceTile danceId={track.danceId} size={56} />
         <View style={styles.text}>
-          <AppText role="heading" variant="cardTitle" numberOfLines={3}>
+          <AppText role="heading" variant="cardTitle">
             {track.title}
           </AppText>
-          <AppText variant="secondary" numberOfLines={2}>
-            {[track.artist, track.album, track.genre]
-              .filter(Boolean)
-              .join(" · ") || track.sourcePath}
-          </AppText>
+          <AppText variant="secondary">{formatOrigin(track)}</AppText>
         </View>
         <IconButton
           icon={isPlaying ? "pause" : "play"}
@@ -77,6 +73,14 @@ export default function PreviewCard({ track }: { track: Track }): ReactNode {
       <PreviewSeekBar track={track} isPreviewed={isPreviewed} />
     </Card>
   );
+}
+
+/** The path tells which file to import again, and stands in for absent tags. */
+function formatOrigin(track: Track): string {
+  const tags = [track.artist, track.album, track.genre].filter(Boolean);
+  return track.isMissing || tags.length === 0
+    ? track.sourcePath
+    : tags.join(" · ");
 }
 
 const styles = StyleSheet.create({

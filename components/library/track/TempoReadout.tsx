@@ -33,10 +33,12 @@ export default function TempoReadout({
         <AppText variant="largeNumber">
           {roundToDecimals(track.bpm, isMeasured ? 0 : 1)}
         </AppText>
-        <AppText variant="rowTitle">BPM</AppText>
+        <AppText variant="rowTitle" style={styles.unit}>
+          BPM
+        </AppText>
         {dance && (
           <AppText variant="secondary">
-            · {formatTempo(track.bpm, dance, "bars")} a minute
+            {formatTempo(track.bpm, dance, "bars")} a minute
           </AppText>
         )}
       </View>
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
     marginTop: -SPACING.md,
   },
+  unit: { marginRight: SPACING.xs },
 });

@@ -7,7 +7,7 @@ import PressableRow from "@/components/ui/PressableRow";
 import RowGroup from "@/components/ui/RowGroup";
 import { sortedPlaylistsAtom } from "@/lib/library/facets";
 
-type TrackActionsCardProps = { trackId: string; onDeleted(): void };
+type TrackActionsCardProps = { trackId: string; onDeleted?(): void };
 
 export default function TrackActionsCard({
   trackId,
@@ -52,7 +52,7 @@ export default function TrackActionsCard({
       {openSheet === "delete" && (
         <DeleteTracksSheet
           trackIds={[trackId]}
-          onDone={onDeleted}
+          onDone={() => onDeleted?.()}
           onCancel={closeSheet}
         />
       )}

@@ -53,8 +53,8 @@ export default function TypeTempoSheet({
   return (
     <PromptSheet
       title="Type the tempo"
-      label="Beats per minute"
-      hint={dance ? "Bars per minute work too." : undefined}
+      label="Beats a minute"
+      hint={dance ? "You can also type bars a minute." : undefined}
       keyboardType="decimal-pad"
       initialText={String(track.bpm ?? "")}
       schema={createTypedTempoSchema(dance)}
