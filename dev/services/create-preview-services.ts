@@ -7,11 +7,11 @@ import {
   browserMailComposer,
   createBrowserShareSheet,
 } from "@/dev/services/sharing";
+import { openPreviewSqlDriver } from "@/dev/services/sql-driver";
 import { createLoudnessMeter } from "@/lib/analysis/loudness-meter";
 import { createDeviceAudioSystem } from "@/lib/device/audio-system";
 import { deviceCrypto } from "@/lib/device/crypto";
 import { deviceSpeech } from "@/lib/device/speech";
-import { openDeviceSqlDriver } from "@/lib/device/sql-driver";
 import { createTagReader } from "@/lib/library/import/tag-reader";
 import type { AppServices } from "@/lib/services";
 import { systemClock } from "@/lib/system-clock";
@@ -21,7 +21,7 @@ import { systemRandom } from "@/lib/system-random";
 export function createPreviewServices(blobStore: BlobStore): AppServices {
   const fileStore = createBrowserFileStore(blobStore);
   return {
-    openSqlDriver: openDeviceSqlDriver,
+    openSqlDriver: openPreviewSqlDriver,
     playableFormats: ["mp3", "m4a", "aac", "wav", "flac", "ogg", "opus"],
     audioSystem: createDeviceAudioSystem(),
     audioDecoder: browserAudioDecoder,

@@ -7,6 +7,7 @@ import { createSeededRandom } from "../../dev/seeded-random";
 import { setLockCode } from "../e2e/keypad";
 import { clickButton, openPreview, openTab, test } from "../e2e/preview";
 import { captureScreen } from "./capture";
+import { failTableReads, stallTableReads } from "./table-faults";
 
 const LONG_TITLE =
   "Sur le beau Danube bleu, sous les étoiles (Extended Gala Version) 美しく青きドナウ";
@@ -62,6 +63,11 @@ function deleteStoredFiles(page: Page) {
 
 test("library list", async ({ page }) => {
   await openLibrary(page, "samples");
+  const analysisStatus = page.getByText("Measuring tempo and volume");
+  await expect(analysisStatus).toBeVisible();
+  await captureScreen(page, "library-measuring");
+
+  await expect(analysisStatus).toBeHidden({ timeout: 180_000 });
   await captureScreen(page, "library");
 
   await clickButton(page, /^Sort/);
@@ -75,6 +81,18 @@ test("library list", async ({ page }) => {
   await clickButton(page, /^Show \d/);
   await page.getByRole("searchbox").fill("moon");
   await captureScreen(page, "library-no-results");
+});
+
+test("loading and failed library", async ({ page }) => {
+  await openLibrary(page, "fresh");
+  await stallTableReads(page, "tracks");
+  await page.reload();
+  await expect(page.getByText("Loading your music")).toBeVisible();
+  await captureScreen(page, "library-loading");
+
+  await failTableReads(page, "tracks");
+  await expect(page.getByText("Your music didn't load")).toBeVisible();
+  await captureScreen(page, "library-failed");
 });
 
 test("library selection", async ({ page }) => {
@@ -126,12 +144,6 @@ test("track detail", async ({ page }) => {
   await clickButton(page, "Mark now");
   await page.getByText("Delete track").scrollIntoViewIfNeeded();
   await captureScreen(page, "track-paso-doble");
-
-  await clickButton(page, "Back");
-  await page.setViewportSize({ width: 1180, height: 820 });
-  await clickButton(page, "Clear search");
-  await clickButton(page, /^Agua Quieta/);
-  await captureScreen(page, "library-with-detail");
 });
 
 test("tracks that need attention", async ({ page }) => {

@@ -9,6 +9,10 @@ import {
 } from "@/test/e2e/backup-data";
 import { clickButton, openPreview, openTab, test } from "@/test/e2e/preview";
 import { captureScreen } from "@/test/screenshots/capture";
+import {
+  failTableReads,
+  stallTableReads,
+} from "@/test/screenshots/table-faults";
 import { buildTemplate, buildTrack } from "@/test/support/builders";
 import { buildLogEntry, buildLogItem } from "@/test/support/log-builders";
 
@@ -75,7 +79,21 @@ test("empty log", async ({ page }) => {
   await captureScreen(page, "log-empty");
 });
 
+test("loading and failed log", async ({ page }) => {
+  await openPreview(page, "fresh");
+  await stallTableReads(page, "log_entries");
+  await openTab(page, "Log");
+  await expect(page.getByText("Loading your log")).toBeVisible();
+  await captureScreen(page, "log-loading");
+
+  await failTableReads(page, "log_entries");
+  await expect(page.getByText("Your log didn't load")).toBeVisible();
+  await captureScreen(page, "log-failed");
+});
+
 test("sample log", async ({ page }) => {
+  // Late in a week, so that the week's totals are not zero.
+  await page.clock.setSystemTime("2026-03-14T21:00:00");
   await openPreview(page, "samples");
   await openTab(page, "Log");
   await expect(page.getByText("This week")).toBeVisible();
