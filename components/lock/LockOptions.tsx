@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 
 import { useAction } from "@/components/hooks/use-action";
+import { useEdit } from "@/components/hooks/use-edit";
 import Banner from "@/components/ui/Banner";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import PressableRow from "@/components/ui/PressableRow";
@@ -36,7 +37,7 @@ export default function LockOptions({
 }): ReactNode {
   const { protectedAreas } = useAtomValue(lockStateAtom);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const protect = useAction(setAreaProtection);
+  const protect = useEdit(setAreaProtection);
   const remove = useAction(async (context) => {
     await removeLock(context);
     showMessage(context.store, "Lock removed.");
@@ -64,7 +65,7 @@ export default function LockOptions({
             key={area}
             {...AREA_TEXTS[area]}
             value={protectedAreas.includes(area)}
-            onChange={(isProtected) => protect.run(area, isProtected)}
+            onChange={(isProtected) => protect(area, isProtected)}
           />
         ))}
       </Section>

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { lockStateAtom } from "@/lib/lock/lock-store";
 import type { FakeServices } from "@/test/fakes/fake-services";
@@ -77,6 +77,19 @@ describe("with a lock", () => {
     expect((await readStoredLock(services)).protectedAreas).toEqual([
       "roundEditing",
       "settings",
+    ]);
+  });
+
+  it("stores a second switch while the first is being stored", async () => {
+    fireEvent(
+      screen.getByRole("switch", { name: "Settings" }),
+      "valueChange",
+      false,
+    );
+    await toggleSwitch("Library editing");
+
+    expect((await readStoredLock(services)).protectedAreas).toEqual([
+      "roundEditing",
     ]);
   });
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
-import { useAction } from "@/components/hooks/use-action";
+import { useEdit } from "@/components/hooks/use-edit";
 import ChipGroup from "@/components/ui/ChipGroup";
 import ControlRow from "@/components/ui/ControlRow";
 import Icon from "@/components/ui/Icon";
@@ -24,7 +24,7 @@ export default function MusicSection(): ReactNode {
   const { normalizeLoudness, tempoUnit } = useAtomValue(settingsAtom);
   const waltz = useAtomValue(dancesAtom)["standard-waltz"];
   const editedCount = useAtomValue(editedDanceIdsAtom).length;
-  const update = useAction(updateSettings);
+  const update = useEdit(updateSettings);
   return (
     <Section title="Music">
       <SwitchRow
@@ -32,7 +32,7 @@ export default function MusicSection(): ReactNode {
         title="Normalize loudness"
         subtitle="All tracks equally loud"
         value={normalizeLoudness}
-        onChange={(value) => update.run({ normalizeLoudness: value })}
+        onChange={(value) => update({ normalizeLoudness: value })}
       />
       <ControlRow
         leading={<Icon name="metronome" size={24} color="primary" />}
@@ -43,7 +43,7 @@ export default function MusicSection(): ReactNode {
           label="Tempo unit"
           options={TEMPO_UNIT_OPTIONS}
           value={tempoUnit}
-          onChange={(value) => update.run({ tempoUnit: value })}
+          onChange={(value) => update({ tempoUnit: value })}
         />
       </ControlRow>
       <PressableRow
