@@ -5,14 +5,18 @@ import LibraryGate from "@/components/library/LibraryGate";
 import SelectAllButton from "@/components/library/SelectAllButton";
 import TrackRow from "@/components/library/TrackRow";
 import { useTrackQuery } from "@/components/library/use-track-query";
-import { useTrackSelection } from "@/components/library/use-track-selection";
+import {
+  useTrackSelection,
+  type TrackSelection,
+} from "@/components/library/use-track-selection";
 import Button from "@/components/ui/Button";
 import CardList from "@/components/ui/CardList";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import ListSheetFooter from "@/components/ui/ListSheetFooter";
 import SearchField from "@/components/ui/SearchField";
 import Sheet from "@/components/ui/Sheet";
 import StateCard from "@/components/ui/StateCard";
-import { formatInteger } from "@/lib/format";
+import { formatCount, formatInteger } from "@/lib/format";
 import { DEFAULT_TRACK_QUERY } from "@/lib/library/track-query";
 import { SPACING } from "@/lib/theme";
 
@@ -28,22 +32,49 @@ type TrackPickerProps = PickerMode & { title: string; onClose(): void };
 
 /** A searchable sheet of all tracks. The caller unmounts it after a choice. */
 export default function TrackPicker(props: TrackPickerProps): ReactNode {
+  const initialTrackIds =
+    (props.mode === "multiple" && props.initialTrackIds) || [];
+  const selection = useTrackSelection(initialTrackIds);
+  const { selectedIds } = selection;
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const hasChanges =
+    selectedIds.size !== initialTrackIds.length ||
+    initialTrackIds.some((id) => !selectedIds.has(id));
+
+  // It replaces the list, which a downward swipe has already closed.
+  if (isConfirmingClose && props.mode === "multiple") {
+    return (
+      <ConfirmSheet
+        title="Save your choice?"
+        message={`${formatCount(selectedIds.size, "track")} selected.`}
+        confirmLabel="Save"
+        cancelLabel="Discard"
+        onConfirm={() => props.onConfirm(Array.from(selectedIds))}
+        onCancel={props.onClose}
+      />
+    );
+  }
   return (
-    <Sheet title={props.title} layout="list" onClose={props.onClose}>
+    <Sheet
+      title={props.title}
+      layout="list"
+      onClose={hasChanges ? () => setIsConfirmingClose(true) : props.onClose}
+    >
       <LibraryGate>
-        <PickerContent {...props} />
+        <PickerContent {...props} selection={selection} />
       </LibraryGate>
     </Sheet>
   );
 }
 
-function PickerContent(props: PickerMode): ReactNode {
+function PickerContent({
+  selection,
+  ...props
+}: PickerMode & { selection: TrackSelection }): ReactNode {
   const [query, setQuery] = useState(DEFAULT_TRACK_QUERY);
   const deferredQuery = useDeferredValue(query);
   const tracks = useTrackQuery(deferredQuery);
-  const selection = useTrackSelection(
-    props.mode === "multiple" ? props.initialTrackIds : undefined,
-  );
+
   const { selectedIds } = selection;
 
   return (

@@ -92,6 +92,7 @@ test("loading and failed library", async ({ page }) => {
 
   await failTableReads(page, "tracks");
   await expect(page.getByText("Your music didn't load")).toBeVisible();
+  await clickButton(page, /disk I\/O error/);
   await captureScreen(page, "library-failed");
 });
 
@@ -197,7 +198,11 @@ test("playlists", async ({ page }) => {
   await clickButton(page, "Add tracks");
   await captureScreen(page, "track-picker");
 
+  await page.getByRole("checkbox", { name: /^Boardwalk/ }).click();
   await clickButton(page, "Close");
+  await captureScreen(page, "track-picker-unsaved");
+
+  await clickButton(page, "Discard");
   await clickButton(page, "Playlist options");
   await clickButton(page, "Delete playlist");
   await captureScreen(page, "playlist-delete");

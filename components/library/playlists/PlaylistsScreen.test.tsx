@@ -85,6 +85,23 @@ it("adds a track found in the picker to those it has", async () => {
   expect(getListedTitles()).toEqual(["Alba", "Brisa", "Café"]);
 });
 
+it.each([
+  ["Save", ["Alba", "Brisa", "Café"]],
+  ["Discard", ["Alba", "Brisa"]],
+])(
+  "offers %s when a changed picker is closed",
+  async (name, expectedTitles) => {
+    await openPlaylist();
+    await pressControl("Add tracks");
+    await pressControl(/^Café/, "checkbox");
+
+    await pressControl("Close");
+    await pressControl(name);
+
+    expect(getListedTitles()).toEqual(expectedTitles);
+  },
+);
+
 it("removes a track", async () => {
   await openPlaylist();
 
