@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { useImport } from "@/components/import/use-import";
 import Button, { type ButtonProps } from "@/components/ui/Button";
+import IconButton from "@/components/ui/IconButton";
 import {
   getProgressFraction,
   importJobAtom,
@@ -17,24 +18,35 @@ const importPercentAtom = atom((get) => {
 
 type ImportButtonProps = Partial<
   Pick<ButtonProps, "label" | "variant" | "icon" | "style">
->;
+> & { isIconOnly?: boolean };
 
 /** Starts an import. While one runs, it shows and reopens its progress. */
 export default function ImportButton({
   label = "Import",
   icon = "plus",
+  isIconOnly = false,
   ...buttonProps
 }: ImportButtonProps): ReactNode {
   const openImport = useImport();
   const percent = useAtomValue(importPercentAtom);
   const isImporting = percent !== null;
-  return (
+  const currentIcon = isImporting ? "progress-download" : icon;
+  const accessibilityLabel = isImporting ? `Importing, ${percent}%` : label;
+  return isIconOnly ? (
+    <IconButton
+      variant="primary"
+      {...buttonProps}
+      icon={currentIcon}
+      label={accessibilityLabel}
+      onPress={openImport.run}
+    />
+  ) : (
     <Button
       {...buttonProps}
-      icon={isImporting ? "progress-download" : icon}
+      icon={currentIcon}
       label={isImporting ? `${percent}%` : label}
-      accessibilityLabel={isImporting ? `Importing, ${percent}%` : label}
-      onPress={() => openImport.run()}
+      accessibilityLabel={accessibilityLabel}
+      onPress={openImport.run}
     />
   );
 }

@@ -47,12 +47,12 @@ function TrackRow({
     formatTempo(track.bpm, track.danceId && dances[track.danceId], tempoUnit) +
       (isTempoUncertain ? "?" : "");
   const ratingText = track.rating > 0 && formatCount(track.rating, "star");
-  const details = [subtitle, tempoText, ratingText].filter(Boolean);
+  const valueTexts = [tempoText, ratingText].filter(Boolean);
 
   return (
     <Touchable
       role={role}
-      aria-label={[track.title, ...details].join(", ")}
+      aria-label={[track.title, subtitle, ...valueTexts].join(", ")}
       aria-checked={isCheckbox ? isSelected : undefined}
       onPress={() => onPress(track)}
       onLongPress={onLongPress && (() => onLongPress(track))}
@@ -61,7 +61,11 @@ function TrackRow({
       <Row
         isSingleLine={!isLargeText}
         title={track.title}
-        subtitle={isLargeText ? details.join(" · ") : subtitle}
+        subtitle={
+          isLargeText
+            ? `${subtitle}\n${valueTexts.join(" · ")}`.trim()
+            : subtitle
+        }
         subtitleColor={getSubtitleColor(track)}
         leading={<DanceTile danceId={track.danceId} />}
         trailing={

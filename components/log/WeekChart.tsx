@@ -60,7 +60,7 @@ export default function WeekChart({
         })}
       </View>
       <View style={styles.axis}>
-        <AppText variant="secondary">
+        <AppText variant="secondary" style={styles.caption}>
           Minutes, last {weeks.length} weeks
         </AppText>
         <AppText variant="label" color="primary">
@@ -77,10 +77,10 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: 2 },
   value: { textAlign: "center" },
   bar: { marginHorizontal: 3, borderRadius: SPACING.xs },
+  caption: { flex: 1 },
   axis: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
+
     columnGap: SPACING.sm,
     paddingHorizontal: 3,
   },

@@ -55,7 +55,9 @@ export default function LibraryList({
         renderRow={renderRow}
         scrollResetKey={query}
         header={
-          <View style={styles.header}>
+          <View
+            style={[styles.header, tracks.length === 0 && styles.emptyHeader]}
+          >
             <FilterBar
               filters={filters}
               matchCount={tracks.length}
@@ -106,4 +108,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   header: { gap: SPACING.xs },
+  emptyHeader: { paddingBottom: SPACING.sm },
 });

@@ -20,12 +20,17 @@ import {
 } from "@/lib/playback/preview-player";
 import { RADIUS, SPACING } from "@/lib/theme";
 
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 /** Names `track` and plays it, until the card is unmounted or its screen is left. */
 export default function PreviewCard({ track }: { track: Track }): ReactNode {
   const context = useAppContext();
   const preview = useAtomValue(previewStateAtom);
   const isPreviewed = preview?.trackId === track.id;
   const isPlaying = isPreviewed && preview.isPlaying;
+  const tagText = [track.artist, track.album, track.genre]
+    .filter(Boolean)
+    .join(" · ");
   const play = useAction(() => playPreview(context, track.id));
   const isDoubleTap = useDoubleTapCheck();
 
@@ -57,10 +62,20 @@ export default function PreviewCard({ track }: { track: Track }): ReactNode {
       <View style={styles.row}>
         <DanceTile danceId={track.danceId} size={56} />
         <View style={styles.text}>
-          <AppText role="heading" variant="cardTitle">
+          <AppText
+            role="heading"
+            variant={
+              track.title.length > MAX_LARGE_TITLE_LENGTH
+                ? "rowTitle"
+                : "cardTitle"
+            }
+            numberOfLines={4}
+          >
             {track.title}
           </AppText>
-          <AppText variant="secondary">{formatOrigin(track)}</AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {track.isMissing ? tagText : tagText || track.sourcePath}
+          </AppText>
         </View>
         <IconButton
           icon={isPlaying ? "pause" : "play"}
@@ -70,22 +85,21 @@ export default function PreviewCard({ track }: { track: Track }): ReactNode {
           style={styles.playButton}
         />
       </View>
-      <PreviewSeekBar track={track} isPreviewed={isPreviewed} />
+      {track.isMissing ? (
+        <AppText variant="secondary" style={styles.path}>
+          Imported from {track.sourcePath}
+        </AppText>
+      ) : (
+        <PreviewSeekBar track={track} isPreviewed={isPreviewed} />
+      )}
     </Card>
   );
-}
-
-/** The path tells which file to import again, and stands in for absent tags. */
-function formatOrigin(track: Track): string {
-  const tags = [track.artist, track.album, track.genre].filter(Boolean);
-  return track.isMissing || tags.length === 0
-    ? track.sourcePath
-    : tags.join(" · ");
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   text: { flex: 1 },
+  path: { paddingVertical: SPACING.md },
   playButton: { borderRadius: RADIUS.pill },
 });

@@ -41,7 +41,7 @@ export default function PreviewSeekBar({
           min={0}
           max={Math.max(1, Math.round(track.durationSec))}
           step={1}
-          isDisabled={track.isMissing}
+
           onDrag={setDraggedSec}
           onCommit={seek.run}
         />

@@ -61,7 +61,7 @@ export default function SoundCard({ track }: { track: Track }): ReactNode {
       </View>
       <StepperRow
         title="Skip the start"
-        subtitle="In rounds that skip"
+        subtitle="If the round has this on"
         value={track.skipStartSec}
         min={0}
         max={MAX_SKIP_START_SEC}

@@ -243,7 +243,7 @@ it("names the file to import for a missing track", async () => {
   await renderTrack({ isMissing: true, sourcePath: "Waltz/Alba.mp3" });
 
   expect(screen.getByText(/^The file is missing/)).toBeOnTheScreen();
-  expect(screen.getByText("Waltz/Alba.mp3")).toBeOnTheScreen();
+  expect(screen.getByText("Imported from Waltz/Alba.mp3")).toBeOnTheScreen();
 });
 
 it("leads to the Library from an unknown id", async () => {
