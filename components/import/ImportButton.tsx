@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { useImport } from "@/components/import/use-import";
 import Button, { type ButtonProps } from "@/components/ui/Button";
-import IconButton from "@/components/ui/IconButton";
+import ToolbarButton from "@/components/ui/ToolbarButton";
 import {
   getProgressFraction,
   importJobAtom,
@@ -16,37 +16,26 @@ const importPercentAtom = atom((get) => {
     : null;
 });
 
-type ImportButtonProps = Partial<
-  Pick<ButtonProps, "label" | "variant" | "icon" | "style">
-> & { isIconOnly?: boolean };
+type ImportButtonProps = { label?: string; isInToolbar?: boolean };
 
 /** Starts an import. While one runs, it shows and reopens its progress. */
 export default function ImportButton({
   label = "Import",
-  icon = "plus",
-  isIconOnly = false,
-  ...buttonProps
+  isInToolbar = false,
 }: ImportButtonProps): ReactNode {
   const openImport = useImport();
   const percent = useAtomValue(importPercentAtom);
   const isImporting = percent !== null;
-  const currentIcon = isImporting ? "progress-download" : icon;
-  const accessibilityLabel = isImporting ? `Importing, ${percent}%` : label;
-  return isIconOnly ? (
-    <IconButton
-      variant="primary"
-      {...buttonProps}
-      icon={currentIcon}
-      label={accessibilityLabel}
-      onPress={openImport.run}
-    />
+  const icon = isImporting ? "progress-download" : "plus";
+  const buttonProps: ButtonProps = {
+    icon,
+    label: isImporting ? `${percent}%` : label,
+    accessibilityLabel: isImporting ? `Importing, ${percent}%` : label,
+    onPress: openImport.run,
+  };
+  return isInToolbar ? (
+    <ToolbarButton {...buttonProps} compactIcon={icon} />
   ) : (
-    <Button
-      {...buttonProps}
-      icon={currentIcon}
-      label={isImporting ? `${percent}%` : label}
-      accessibilityLabel={accessibilityLabel}
-      onPress={openImport.run}
-    />
+    <Button {...buttonProps} />
   );
 }

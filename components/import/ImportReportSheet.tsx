@@ -13,7 +13,7 @@ import Banner from "@/components/ui/Banner";
 import Button, { type ButtonProps } from "@/components/ui/Button";
 import ButtonRow from "@/components/ui/ButtonRow";
 import Divider from "@/components/ui/Divider";
-import ListSheetFooter from "@/components/ui/ListSheetFooter";
+import FooterBar from "@/components/ui/FooterBar";
 import ScreenContent from "@/components/ui/ScreenContent";
 import Sheet from "@/components/ui/Sheet";
 import { formatCount } from "@/lib/format";
@@ -101,15 +101,16 @@ export default function ImportReportSheet({
   }
 
   const nextStep = getNextStep();
-  const buttons = [
-    <Button
-      key="done"
-      label="Done"
-      variant={nextStep ? "tonal" : "primary"}
-      onPress={onClose}
-    />,
-    nextStep && <Button key="next" {...nextStep} />,
-  ];
+  const buttons = (
+    <ButtonRow>
+      <Button
+        label="Done"
+        variant={nextStep ? "tonal" : "primary"}
+        onPress={onClose}
+      />
+      {nextStep && <Button {...nextStep} />}
+    </ButtonRow>
+  );
   const content = (
     <>
       {report.failureMessage !== null && (
@@ -144,12 +145,12 @@ export default function ImportReportSheet({
       {isFullHeight ? (
         <>
           <ScreenContent>{content}</ScreenContent>
-          <ListSheetFooter>{buttons}</ListSheetFooter>
+          <FooterBar>{buttons}</FooterBar>
         </>
       ) : (
         <>
           {content}
-          <ButtonRow>{buttons}</ButtonRow>
+          {buttons}
         </>
       )}
     </Sheet>

@@ -2,10 +2,11 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/ui/Button";
+import ButtonRow from "@/components/ui/ButtonRow";
 import CardList from "@/components/ui/CardList";
 import ChoiceRow from "@/components/ui/ChoiceRow";
 import DanceTile from "@/components/ui/DanceTile";
-import ListSheetFooter from "@/components/ui/ListSheetFooter";
+import FooterBar from "@/components/ui/FooterBar";
 import SearchField from "@/components/ui/SearchField";
 import StateCard from "@/components/ui/StateCard";
 import type { DanceId } from "@/lib/dances/catalog";
@@ -108,15 +109,17 @@ export default function TrackGroupChecklist<Group extends TrackGroup>({
           )
         }
       />
-      <ListSheetFooter>
-        <Button
-          label="Clear"
-          variant="tonal"
-          isDisabled={selectedIds.length === 0}
-          onPress={onClear}
-        />
-        <Button label={doneLabel} onPress={onDone} />
-      </ListSheetFooter>
+      <FooterBar>
+        <ButtonRow>
+          <Button
+            label="Clear"
+            variant="tonal"
+            isDisabled={selectedIds.length === 0}
+            onPress={onClear}
+          />
+          <Button label={doneLabel} onPress={onDone} />
+        </ButtonRow>
+      </FooterBar>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useDeferredValue, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import LibraryGate from "@/components/library/LibraryGate";
-import SelectAllButton from "@/components/library/SelectAllButton";
+import { getSelectAllProps } from "@/components/library/select-all-props";
 import TrackRow from "@/components/library/TrackRow";
 import { useTrackQuery } from "@/components/library/use-track-query";
 import {
@@ -10,9 +10,10 @@ import {
   type TrackSelection,
 } from "@/components/library/use-track-selection";
 import Button from "@/components/ui/Button";
+import ButtonRow from "@/components/ui/ButtonRow";
 import CardList from "@/components/ui/CardList";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
-import ListSheetFooter from "@/components/ui/ListSheetFooter";
+import FooterBar from "@/components/ui/FooterBar";
 import SearchField from "@/components/ui/SearchField";
 import Sheet from "@/components/ui/Sheet";
 import StateCard from "@/components/ui/StateCard";
@@ -114,13 +115,15 @@ function PickerContent({
         }
       />
       {props.mode === "multiple" && (
-        <ListSheetFooter>
-          <SelectAllButton selection={selection} tracks={tracks} />
-          <Button
-            label={`Done (${formatInteger(selectedIds.size)})`}
-            onPress={() => props.onConfirm(Array.from(selectedIds))}
-          />
-        </ListSheetFooter>
+        <FooterBar>
+          <ButtonRow>
+            <Button {...getSelectAllProps(selection, tracks)} />
+            <Button
+              label={`Done (${formatInteger(selectedIds.size)})`}
+              onPress={() => props.onConfirm(Array.from(selectedIds))}
+            />
+          </ButtonRow>
+        </FooterBar>
       )}
     </>
   );

@@ -8,7 +8,7 @@ import RowGroupItem from "@/components/ui/RowGroupItem";
 import SectionLabel from "@/components/ui/SectionLabel";
 import type { LogItem } from "@/lib/log/log-entry";
 import { groupItemsByDance, type DanceItems } from "@/lib/log/log-totals";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING } from "@/lib/theme";
 
 type DanceListProps = { items: readonly LogItem[]; header: ReactElement };
 
@@ -63,9 +63,7 @@ export default function DanceList({
 const styles = StyleSheet.create({
   column: {
     flex: 1,
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
   },
   content: { padding: SPACING.md, paddingBottom: SPACING.xl },
   section: { paddingTop: SPACING.sm },

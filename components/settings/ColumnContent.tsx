@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useIsLargeText } from "@/components/hooks/use-is-large-text";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING } from "@/lib/theme";
 
 const MAX_WIDE_CONTENT_WIDTH = 1080;
 
@@ -38,9 +38,7 @@ export default function ColumnContent({
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     gap: SPACING.sm,
     padding: SPACING.md,
     paddingBottom: SPACING.xl,

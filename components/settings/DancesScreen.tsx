@@ -7,11 +7,11 @@ import ColumnContent from "@/components/settings/ColumnContent";
 import TargetTempoRow from "@/components/settings/TargetTempoRow";
 import TargetTempoSheet from "@/components/settings/TargetTempoSheet";
 import AppText from "@/components/ui/AppText";
-import Button from "@/components/ui/Button";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Screen from "@/components/ui/Screen";
 import ScreenHeader from "@/components/ui/ScreenHeader";
 import Section from "@/components/ui/Section";
+import ToolbarButton from "@/components/ui/ToolbarButton";
 import {
   DANCE_STYLES,
   getStyleDanceIds,
@@ -54,7 +54,8 @@ export default function DancesScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Dances" leading="back">
         {editedCount > 0 && (
-          <Button
+          <ToolbarButton
+            compactIcon="restore"
             label="Reset all"
             variant="text"
             onPress={() => setIsConfirmingReset(true)}

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useEdit } from "@/components/hooks/use-edit";
 import ChipGroup from "@/components/ui/ChipGroup";
@@ -39,12 +40,14 @@ export default function MusicSection(): ReactNode {
         title="Tempo unit"
         subtitle={`Waltz: ${formatTempo(waltz.targetBpm, waltz, tempoUnit)}`}
       >
-        <ChipGroup
-          label="Tempo unit"
-          options={TEMPO_UNIT_OPTIONS}
-          value={tempoUnit}
-          onChange={(value) => update({ tempoUnit: value })}
-        />
+        <View style={styles.units}>
+          <ChipGroup
+            label="Tempo unit"
+            options={TEMPO_UNIT_OPTIONS}
+            value={tempoUnit}
+            onChange={(value) => update({ tempoUnit: value })}
+          />
+        </View>
       </ControlRow>
       <PressableRow
         icon="dance-ballroom"
@@ -56,3 +59,8 @@ export default function MusicSection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // Below the title, the chips share the width of the row.
+  units: { alignSelf: "stretch", justifyContent: "center" },
+});

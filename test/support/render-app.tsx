@@ -57,7 +57,7 @@ export async function renderApp({
 }
 
 export async function resizeWindow(size: typeof PHONE_WINDOW) {
-  const window = { ...size, scale: 2, fontScale: 1 };
+  const window = { scale: 2, fontScale: 1, ...size };
   await act(async () => Dimensions.set({ window, screen: window }));
 }
 

@@ -13,6 +13,7 @@ import IconButton from "@/components/ui/IconButton";
 import ProgressBar from "@/components/ui/ProgressBar";
 import ScreenContent from "@/components/ui/ScreenContent";
 import SplitView from "@/components/ui/SplitView";
+import ToolbarButton from "@/components/ui/ToolbarButton";
 import { formatDanceName, type DanceId } from "@/lib/dances/catalog";
 import { formatInteger } from "@/lib/format";
 import type { Track } from "@/lib/library/track";
@@ -78,9 +79,10 @@ export default function AssignStep({
             </AppText>
             <ProgressBar label="Tracks sorted" fraction={index / stepCount} />
           </View>
-          <Button
+          <ToolbarButton
             label="Skip"
             icon="skip-next"
+            compactIcon="skip-next"
             variant="outlined"
             onPress={() => onIndexChange(index + 1)}
           />

@@ -16,7 +16,7 @@ import {
   hasActiveFilters,
   type TrackQuery,
 } from "@/lib/library/track-query";
-import { MAX_CONTENT_WIDTH, SPACING } from "@/lib/theme";
+import { CENTERED_COLUMN, SPACING } from "@/lib/theme";
 
 type LibraryListProps = {
   libraryTrackCount: number;
@@ -101,9 +101,7 @@ export default function LibraryList({
 
 const styles = StyleSheet.create({
   search: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CENTERED_COLUMN,
     padding: SPACING.md,
     paddingBottom: SPACING.xs,
   },

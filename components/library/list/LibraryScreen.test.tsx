@@ -9,6 +9,7 @@ import {
 } from "@/test/support/library-screens";
 import {
   flushPendingWork,
+  PHONE_WINDOW,
   pressControl,
   renderApp,
   TABLET_WINDOW,
@@ -53,6 +54,13 @@ describe("list", () => {
     expect(
       screen.getByRole("button", { name: "Alba, Waltz, 87 BPM, 4 stars" }),
     ).toBeOnTheScreen();
+  });
+
+  it("shows a row's whole title, tempo and rating as text when text is large", async () => {
+    await renderLibrary({ window: { ...PHONE_WINDOW, fontScale: 2 } });
+
+    expect(screen.getByText("Alba")).not.toHaveProp("numberOfLines");
+    expect(screen.getByText(/87 BPM · 4 stars/)).toBeOnTheScreen();
   });
 
   it("mounts a bounded number of rows", async () => {

@@ -2,7 +2,6 @@ import { router, useFocusEffect } from "expo-router";
 import { atom, useAtomValue } from "jotai";
 import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
 
-import { useIsLargeText } from "@/components/hooks/use-is-large-text";
 import { useIsWideLayout } from "@/components/hooks/use-is-wide-layout";
 import ImportButton from "@/components/import/ImportButton";
 import LibraryGate from "@/components/library/LibraryGate";
@@ -28,7 +27,6 @@ const trackCountAtom = atom((get) => get(tracksByIdAtom).size);
 
 export default function LibraryScreen(): ReactNode {
   const isWideLayout = useIsWideLayout();
-  const isLargeText = useIsLargeText();
   const trackCount = useAtomValue(trackCountAtom);
   const [query, setQuery] = useState(DEFAULT_TRACK_QUERY);
   const tracks = useTrackQuery(useDeferredValue(query));
@@ -92,7 +90,7 @@ export default function LibraryScreen(): ReactNode {
               label="Playlists"
               onPress={() => router.navigate("/playlists")}
             />
-            <ImportButton isIconOnly={isLargeText} />
+            <ImportButton isInToolbar />
           </ScreenHeader>
         )}
         <LibraryGate>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import Button from "@/components/ui/Button";
 import ChoiceRow from "@/components/ui/ChoiceRow";
 import SectionLabel from "@/components/ui/SectionLabel";
 import Sheet from "@/components/ui/Sheet";
+import ToolbarButton from "@/components/ui/ToolbarButton";
 import { formatCount } from "@/lib/format";
 import { TRACK_ORDERS, type TrackOrder } from "@/lib/library/track-order";
 import { SPACING } from "@/lib/theme";
@@ -39,18 +39,20 @@ export default function ListToolbar({
         title={formatCount(trackCount, "track")}
         trailing={
           <>
-            <Button
+            <ToolbarButton
               label={ORDER_LABELS[order]}
               accessibilityLabel={`Sort, now by ${ORDER_LABELS[order]}`}
               icon="sort"
+              compactIcon="sort"
               variant="text"
               onPress={() => setIsChoosingOrder(true)}
               style={styles.button}
             />
             {onStartSelection && (
-              <Button
+              <ToolbarButton
                 label="Select"
                 icon="checkbox-marked-outline"
+                compactIcon="checkbox-marked-outline"
                 variant="text"
                 onPress={onStartSelection}
                 style={styles.button}

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
 import { useAndroidBack } from "@/components/hooks/use-android-back";
-import SelectAllButton from "@/components/library/SelectAllButton";
+import { getSelectAllProps } from "@/components/library/select-all-props";
 import type { TrackSelection } from "@/components/library/use-track-selection";
 import ScreenHeader from "@/components/ui/ScreenHeader";
+import ToolbarButton from "@/components/ui/ToolbarButton";
 import { formatInteger } from "@/lib/format";
 import type { Track } from "@/lib/library/track";
 
@@ -25,7 +26,10 @@ export default function SelectionHeader({
       leading="close"
       onLeadingPress={onClose}
     >
-      <SelectAllButton selection={selection} tracks={listedTracks} />
+      <ToolbarButton
+        {...getSelectAllProps(selection, listedTracks)}
+        compactIcon="check-all"
+      />
     </ScreenHeader>
   );
 }
