@@ -50,11 +50,12 @@ export async function captureScreen(page: Page, name: string) {
  * Waits until the position and color of all text, and every opacity, are equal
  * in `STABLE_FRAME_COUNT` consecutive frames. Frames slow down under load, so
  * the wait grows with it. A resize takes several: layout, measurement, render.
+ * SVG elements are left out, because a spinner never stops.
  */
 async function waitForStablePage(page: Page) {
   await page.evaluate(async (stableFrameCount) => {
     const serializeAppearance = () =>
-      [...document.querySelectorAll("[dir=auto], [style*=opacity]")]
+      [...document.querySelectorAll("[dir=auto], div[style*=opacity]")]
         .map((element) => {
           const { x, y, height } = element.getBoundingClientRect();
           const { color, opacity } = getComputedStyle(element);
