@@ -7,6 +7,7 @@ import {
   advanceTime,
   pressControl,
   renderApp,
+  TABLET_WINDOW,
 } from "@/test/support/render-app";
 
 const tracks = [
@@ -33,6 +34,19 @@ it("plays each track in turn", async () => {
   await listenAndPress("Samba", "radio");
 
   expect(audioSystem.getSoundingTrackId()).toBe("b");
+});
+
+it("plays the track that the Library's pane shows on a tablet", async () => {
+  const { audioSystem } = await renderApp({
+    initialUrl: "/library",
+    tracks,
+    window: TABLET_WINDOW,
+  });
+  expect(screen.getByRole("heading", { name: "a" })).toBeOnTheScreen();
+
+  await pressControl("Assign");
+
+  expect(audioSystem.getSoundingTrackId()).toBe("a");
 });
 
 it("stores the chosen and the confirmed dance", async () => {

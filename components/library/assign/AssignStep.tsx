@@ -48,7 +48,12 @@ export default function AssignStep({
       play.run();
     }
   });
-  useEffect(() => startPreview(), []);
+  useEffect(() => {
+    // Deferred, because the Library's pane stops its track's preview on blur,
+    // which follows this mount.
+    const timeoutId = setTimeout(() => startPreview(), 0);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   const danceCard = (
     <Card style={styles.dances}>
