@@ -221,7 +221,7 @@ export const SAVE_CONTROLS: SaveControl[] = [
   {
     title: "Save of a typed tempo",
     url: "/tracks/Alba",
-    steps: [pressStep("Type tempo"), typeStep("Beats per minute", "118")],
+    steps: [pressStep("Type tempo"), typeStep("Beats a minute", "118")],
     name: "Save",
     query: selectTrackField("bpm"),
     expected: 118,
