@@ -5,7 +5,7 @@ import { createAppContext } from "@/lib/create-app-context";
 import type { AppServices } from "@/lib/services";
 
 export type ServicesFactory = () => Promise<AppServices>;
-export type AppLauncher = () => Promise<AppContext>;
+type AppLauncher = () => Promise<AppContext>;
 
 /** How an entry point, or a test, hands its services to the routes. */
 export const AppLauncherContext = createContext<AppLauncher>(() =>

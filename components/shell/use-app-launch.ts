@@ -3,7 +3,7 @@ import { use, useEffect, useState } from "react";
 import { AppLauncherContext } from "@/components/shell/app-launcher";
 import type { AppContext } from "@/lib/app-context";
 
-export type LaunchStatus =
+type LaunchStatus =
   | { state: "launching" }
   | { state: "ready"; context: AppContext }
   | { state: "failed"; error: unknown };

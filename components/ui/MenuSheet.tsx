@@ -4,7 +4,7 @@ import type { IconName } from "@/components/ui/Icon";
 import PressableRow from "@/components/ui/PressableRow";
 import Sheet from "@/components/ui/Sheet";
 
-export type MenuItem = {
+type MenuItem = {
   label: string;
   subtitle?: string;
   icon: IconName;

@@ -7,7 +7,7 @@ import Row, { type RowProps } from "@/components/ui/Row";
 import Touchable from "@/components/ui/Touchable";
 import { DISABLED_OPACITY } from "@/lib/theme";
 
-export type PressableRowProps = RowProps & {
+type PressableRowProps = RowProps & {
   onPress(): void;
   icon?: IconName;
   /** The current value, shown before the chevron. */

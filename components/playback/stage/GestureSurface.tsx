@@ -8,7 +8,7 @@ import { isViewRotatedAtom } from "@/components/shell/RotatableView";
 const MAX_TAP_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 60;
 
-export type GestureSurfaceProps = {
+type GestureSurfaceProps = {
   isPaused: boolean;
   /** What a swipe does now, as a screen reader action. `null` when nothing. */
   swipeLabel: string | null;

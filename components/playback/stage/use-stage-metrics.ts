@@ -12,7 +12,7 @@ const MIN_REGULAR_SIZE_RATIO = 0.95;
 const SIDE_PADDING = 20;
 const VERTICAL_PADDING = 16;
 
-export type StageMetrics = {
+type StageMetrics = {
   isLandscape: boolean;
   /** The window's short side relative to a phone's. */
   sizeRatio: number;
