@@ -7,6 +7,8 @@ import Icon, { type IconName } from "@/components/ui/Icon";
 import Touchable, { type TouchableProps } from "@/components/ui/Touchable";
 import { FONTS, PLAYBACK_COLORS, RADIUS, SPACING } from "@/lib/theme";
 
+const ICON_GAP = 6;
+
 type StageButtonProps = Omit<TouchableProps, "children" | "style"> & {
   label: string;
   icon: IconName;
@@ -27,7 +29,11 @@ export default function StageButton({
       style={[
         stageControlStyles.control,
         styles.button,
-        { minHeight: controlSize, paddingHorizontal: SPACING.sm * scale },
+        {
+          gap: ICON_GAP * scale,
+          minHeight: controlSize,
+          paddingHorizontal: SPACING.sm * scale,
+        },
       ]}
       {...touchableProps}
     >
@@ -58,5 +64,5 @@ export const stageControlStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   // In a narrow row the label wraps, so that the controls stay on one line.
-  button: { flexShrink: 1, justifyContent: "center", gap: SPACING.xs },
+  button: { flexShrink: 1, justifyContent: "center" },
 });
