@@ -17,8 +17,11 @@ export const test = base.extend({
   },
 });
 
-/** Opens Home with the sample library, or as a fresh install. */
-export async function openPreview(page: Page, content: "samples" | "fresh") {
+/** Opens Home with the samples, as a fresh install or with generated tracks. */
+export async function openPreview(
+  page: Page,
+  content: "samples" | "fresh" | `tracks=${number}`,
+) {
   await page.goto(`/?${content}`, { timeout: LAUNCH_TIMEOUT_MS });
   await expect(page.getByRole("tablist")).toBeVisible({
     timeout: LAUNCH_TIMEOUT_MS,

@@ -91,15 +91,18 @@ test("swiping a card asks to delete its round", async ({ page }) => {
 test("a tapped card stays under the finger while the one above it collapses", async ({
   page,
 }) => {
+  // Without transitions, a box is never measured on its way.
+  await page.emulateMedia({ reducedMotion: "reduce" });
   await openPreview(page, "samples");
   await clickButton(page, /Saturday Latin final/);
   const card = page.getByRole("button", { name: /Stamina/ });
   const startButton = page.getByRole("button", { name: "Start" });
-  await startButton.click({ trial: true });
+  await expect(startButton).toBeInViewport({ ratio: 1 });
   const initialBox = await card.boundingBox();
 
   await card.tap();
-  await startButton.click({ trial: true });
+  await expect(card).toHaveAttribute("aria-expanded", "true");
+  await expect(startButton).toBeInViewport({ ratio: 1 });
 
   const cardBox = await card.boundingBox();
   const startBox = await startButton.boundingBox();
