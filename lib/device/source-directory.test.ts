@@ -16,9 +16,9 @@ const FILE_NAME = "01: 100% [RB 25].mp3";
 /** The URIs of Music, Music/Rumba and the file in it. */
 const TREES = {
   "an iOS directory": [
-    "file:///shared/Music",
-    "file:///shared/Music/Rumba",
-    `file:///shared/Music/Rumba/${encodeURIComponent(FILE_NAME)}`,
+    "file:///storage/Music",
+    "file:///storage/Music/Rumba",
+    `file:///storage/Music/Rumba/${encodeURIComponent(FILE_NAME)}`,
   ],
   "Android's storage": [
     STORAGE_TREE_URI,
