@@ -31,10 +31,7 @@ function findNearTarget(
 }
 
 /** Reads `value` as beats, bars, half or double, whichever fits `target`. */
-function interpretTempoTag(
-  value: number,
-  target: TempoTarget,
-): number | null {
+function interpretTempoTag(value: number, target: TempoTarget): number | null {
   const candidates = [value, value * target.beatsPerBar, value * 2, value / 2];
   return findNearTarget(candidates, target, MAX_TARGET_RATIO);
 }
