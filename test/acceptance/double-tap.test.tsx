@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { createFakeServices } from "@/test/fakes/fake-services";
 import { renderLockedApp, typeCode } from "@/test/support/keypad";
 import { LOCK_CODE } from "@/test/support/lock";
 import { startRoundFromHome } from "@/test/support/playback-screen";
@@ -7,6 +8,7 @@ import {
   advanceTime,
   flushPendingWork,
   pressControl,
+  renderApp,
 } from "@/test/support/render-app";
 import {
   openSaveControl,
@@ -107,6 +109,37 @@ it.each([
   await doubleTapButton(name);
 
   expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
+});
+
+it("Share in Settings opens one share sheet", async () => {
+  const { shareSheet } = await renderStoredData("/settings");
+  await pressControl(/^Tempo and ratings/);
+
+  await doubleTapButton("Share");
+
+  expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
+});
+
+it("Try again opens the database once", async () => {
+  const services = createFakeServices();
+  const openSqlDriver = jest
+    .spyOn(services, "openSqlDriver")
+    .mockRejectedValueOnce(new Error("disk I/O error"));
+  await renderApp({ services });
+  openSqlDriver.mockClear();
+
+  await doubleTapButton("Try again");
+
+  expect(openSqlDriver).toHaveBeenCalledTimes(1);
+});
+
+it("a track in the Endless Player's picker plays once", async () => {
+  const { audioSystem } = await renderStoredData("/endless");
+  await pressControl(/^Play one track/);
+
+  await doubleTapButton(/^Brisa/);
+
+  expect(audioSystem.players.filter(({ uri }) => uri !== null)).toHaveLength(1);
 });
 
 it("Choose backup file opens one picker", async () => {

@@ -128,6 +128,31 @@ export const SAVE_CONTROLS: SaveControl[] = [
     expected: 4,
   },
   {
+    title: "the import of a directory",
+    url: "/library",
+    steps: [
+      async (services) => {
+        const { filePicker } = services;
+        filePicker.directory = filePicker.createDirectory(
+          "Music",
+          createAudioFiles(services, 1),
+        );
+      },
+      pressStep("Import"),
+    ],
+    name: /^Choose a music folder/,
+    query: countRows("tracks"),
+    expected: 4,
+  },
+  {
+    title: "Delete of a selection",
+    url: "/library",
+    steps: [...SELECT_ALBA, pressStep(/^Delete/)],
+    name: "Delete",
+    query: countRows("tracks"),
+    expected: 2,
+  },
+  {
     title: "a dance for a selection",
     url: "/library",
     steps: [...SELECT_ALBA, pressStep("Assign dance")],
