@@ -5,6 +5,7 @@ import type { ResetMode } from "@/dev/reset-mode";
 import { seedSamples } from "@/dev/sample-library/seed-samples";
 import { openBlobStore, type BlobStore } from "@/dev/services/blob-store";
 import { createPreviewServices } from "@/dev/services/create-preview-services";
+import { rethrowOpenError } from "@/dev/services/sql-driver";
 import { createAppContext } from "@/lib/create-app-context";
 import { DATABASE_NAME } from "@/lib/device/sql-driver";
 import type { AppServices } from "@/lib/services";
@@ -41,7 +42,7 @@ export async function preparePreview(
     return services;
   }
   // First, because it fails while another tab has the database open.
-  await deleteDatabaseAsync(DATABASE_NAME);
+  await deleteDatabaseAsync(DATABASE_NAME).catch(rethrowOpenError);
   localStorage.clear();
   await blobStore.deleteByPrefix("");
   await seedStorage(services, blobStore, resetMode ?? { kind: "samples" });

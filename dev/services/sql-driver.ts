@@ -1,4 +1,5 @@
 import { openDeviceSqlDriver } from "@/lib/device/sql-driver";
+import { UserFacingError } from "@/lib/errors";
 import type { SqlDriver } from "@/lib/services";
 
 /** Each `localStorage` key takes a table name, such as "tracks". */
@@ -15,9 +16,18 @@ function isReadOfStoredTable(sql: string, storageKey: string): boolean {
   );
 }
 
+/** The browser lets one tab at a time hold the database's files. */
+export function rethrowOpenError(error: unknown): never {
+  throw String(error).includes("NoModificationAllowedError")
+    ? new UserFacingError(
+        "Final Six is open in another tab. Close that tab and reload this one.",
+      )
+    : error;
+}
+
 /** The phone's driver, whose reads can stall or fail to show those states. */
 export async function openPreviewSqlDriver(): Promise<SqlDriver> {
-  const driver = await openDeviceSqlDriver();
+  const driver = await openDeviceSqlDriver().catch(rethrowOpenError);
   return {
     ...driver,
     async query(sql, parameters) {
