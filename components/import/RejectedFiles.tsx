@@ -11,7 +11,7 @@ import type { Rejection } from "@/lib/library/import/rejection";
 
 const MAX_INLINE_ROW_COUNT = 3;
 
-/** Lists a few rejected files in place, and more in a sheet of their own. */
+/** Lists a few rejected files inline, and more in a sheet of their own. */
 export default function RejectedFiles({
   rejections,
 }: {

@@ -15,7 +15,7 @@ async function openImportSheet(context: AppContext): Promise<void> {
   context.store.set(isImportSheetOpenAtom, true);
 }
 
-/** `run` opens the choice of folder or files, or the running import's progress. */
+/** `run` opens the choice of a directory or files, or the running import's progress. */
 export function useImport(): Action<[]> {
   return useAction(openImportSheet);
 }

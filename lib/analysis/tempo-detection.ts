@@ -34,7 +34,11 @@ export async function detectTempo(
     return null;
   }
   const maxLag = Math.ceil(MAX_LAG_SEC * framesPerSec);
-  const correlations = await autocorrelate(strengths, maxLag, yieldControl);
+  const correlations = await computeAutocorrelation(
+    strengths,
+    maxLag,
+    yieldControl,
+  );
 
   const minBpm = Math.max(MIN_BPM, targetBpm / SEARCH_RANGE_FACTOR);
   const maxBpm = Math.min(MAX_BPM, targetBpm * SEARCH_RANGE_FACTOR);
@@ -70,7 +74,7 @@ function computeMinScore(excerptSec: number): number {
 }
 
 /** Returns the correlation at lags 0 to `maxLag`, relative to that at lag 0. */
-async function autocorrelate(
+async function computeAutocorrelation(
   values: Float64Array,
   maxLag: number,
   yieldControl: () => Promise<void>,

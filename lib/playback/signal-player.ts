@@ -31,7 +31,7 @@ export function playSignal(player: TrackPlayer): void {
   player.setOutput({ isPlaying: true, volume: 1, rate: 1 });
 }
 
-/** Plays `sound` once, in place of anything else that sounds. */
+/** Plays `sound` once, and stops any other playback. */
 export async function playSignalPreview(
   { services, store }: AppContext,
   sound: SignalSound,

@@ -1,7 +1,10 @@
 import type { TrackDescription } from "@/lib/dances/recognition/evidence";
 import { recognizeDance } from "@/lib/dances/recognition/recognize-dance";
 
-function recognize(sourcePath: string, tags: Partial<TrackDescription> = {}) {
+function recognizePath(
+  sourcePath: string,
+  tags: Partial<TrackDescription> = {},
+) {
   const emptyTags = { title: "", artist: "", album: "", genre: "" };
   return recognizeDance({
     sourcePath,
@@ -12,7 +15,7 @@ function recognize(sourcePath: string, tags: Partial<TrackDescription> = {}) {
 }
 
 function recognizeId(sourcePath: string, tags?: Partial<TrackDescription>) {
-  return recognize(sourcePath, tags).danceId;
+  return recognizePath(sourcePath, tags).danceId;
 }
 
 describe("markers", () => {
@@ -32,7 +35,10 @@ describe("markers", () => {
     ["拉丁舞-恰恰-夜色.mp3", "latin-cha-cha"],
     ["港の灯（スローワルツ　２９）.mp3", "standard-waltz"],
   ])("reads %s without review", (sourcePath, danceId) => {
-    expect(recognize(sourcePath)).toEqual({ danceId, needsDanceReview: false });
+    expect(recognizePath(sourcePath)).toEqual({
+      danceId,
+      needsDanceReview: false,
+    });
   });
 
   it("reads a marker in the title", () => {
@@ -130,7 +136,10 @@ describe("bare words", () => {
     ["QS Night Train.mp3", "standard-quickstep"],
     ["Mambo No. 9.mp3", "rhythm-mambo"],
   ])("lists %s for review", (sourcePath, danceId) => {
-    expect(recognize(sourcePath)).toEqual({ danceId, needsDanceReview: true });
+    expect(recognizePath(sourcePath)).toEqual({
+      danceId,
+      needsDanceReview: true,
+    });
   });
 
   it.each([
